@@ -1,0 +1,58 @@
+import type {
+  FinishedAttempt,
+  Outcome,
+  QuestionStat,
+} from '../records/attempt';
+import { outcomeOf, type Keys } from '../scoring';
+import type { History } from './history';
+
+export type QuestionStats = ReadonlyMap<string, QuestionStat>;
+
+function statAfter(
+  before: QuestionStat | undefined,
+  questionId: string,
+  outcome: Outcome,
+  attempt: FinishedAttempt,
+): QuestionStat {
+  const stat: QuestionStat = {
+    uid: attempt.uid,
+    questionId,
+    seen: (before?.seen ?? 0) + 1,
+    correct: before?.correct ?? 0,
+    wrong: before?.wrong ?? 0,
+    blank: before?.blank ?? 0,
+    lastResult: outcome,
+    lastAt: attempt.submittedAt,
+    needsAttention: false,
+  };
+  stat[outcome]++;
+  stat.needsAttention =
+    outcome === 'correct'
+      ? before?.needsAttention === true && before.lastResult !== 'correct'
+      : outcome === 'wrong' || stat.wrong + stat.blank >= 2;
+  return stat;
+}
+
+/** Replays a history, or carries on from the stats of the attempts before it. */
+export function replayQuestionStats(
+  history: History,
+  keys: Keys,
+  earlier?: QuestionStats,
+): QuestionStats {
+  const stats = new Map(earlier);
+  for (const attempt of history) {
+    attempt.questionIds.forEach((questionId, position) => {
+      const key = keys.get(questionId);
+      if (!key) return;
+      const outcome = outcomeOf(
+        attempt.answers[position] ?? null,
+        key.correctIndex,
+      );
+      stats.set(
+        questionId,
+        statAfter(stats.get(questionId), questionId, outcome, attempt),
+      );
+    });
+  }
+  return stats;
+}

@@ -1,0 +1,45 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { z } from 'zod';
+
+const FAILURES_BEFORE_WAIT = 5;
+const WAIT_SEC = 60;
+
+export function sha256Hex(text: string): string {
+  return bytesToHex(sha256(utf8ToBytes(text)));
+}
+
+export function hashPaperPassword(
+  simulationId: string,
+  password: string,
+): string {
+  return sha256Hex(`${simulationId}:${password.trim().normalize('NFC')}`);
+}
+
+/** One user's wrong passwords in a row for one simulation. */
+export const passwordGateSchema = z.object({
+  failures: z.int(),
+  waitStartedAt: z.number().nullable(),
+});
+export type PasswordGate = z.infer<typeof passwordGateSchema>;
+
+export const OPEN_GATE: PasswordGate = { failures: 0, waitStartedAt: null };
+
+export function gateAfterTry(
+  gate: PasswordGate,
+  correct: boolean,
+  now: number,
+): PasswordGate {
+  if (correct) return OPEN_GATE;
+  const failures = gate.failures + 1;
+  return failures < FAILURES_BEFORE_WAIT
+    ? { failures, waitStartedAt: null }
+    : { failures: 0, waitStartedAt: now };
+}
+
+export function gateWaitSec(gate: PasswordGate, now: number): number {
+  if (gate.waitStartedAt === null) return 0;
+  // The distance, so that a clock set back an hour does not lock for an hour.
+  const waitedSec = Math.abs(now - gate.waitStartedAt) / 1000;
+  return Math.max(0, Math.ceil(WAIT_SEC - waitedSec));
+}
