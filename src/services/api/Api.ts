@@ -83,7 +83,7 @@ export interface TokenKeeper {
 export interface ApiBinding {
   /** Null for the calls made before sign-in. */
   tokens: TokenKeeper | null;
-  /** Told after every request whether any reply came. */
+  /** Told after every request whether our server replied. A Wi-Fi portal does not count. */
   onReachability(reached: boolean): void;
 }
 
