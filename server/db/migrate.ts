@@ -1,0 +1,29 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './database';
+import { content } from './migrations/001-content';
+import { accounts } from './migrations/002-accounts';
+import { work } from './migrations/003-work';
+
+function migrationOf(statements: string): Migration {
+  return {
+    async up(db): Promise<void> {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+/** Add to the end. A released migration is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-content': migrationOf(content),
+  '002-accounts': migrationOf(accounts),
+  '003-work': migrationOf(work),
+};
+
+/** Runs in one transaction under a lock, so processes may start together. */
+export async function migrate(db: Database): Promise<void> {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+  }).migrateToLatest();
+  if (error) throw error;
+}
