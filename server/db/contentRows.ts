@@ -3,7 +3,7 @@ import type { Exposure } from '../../core/access/questions';
 import type { AuthoredSimulation, Question } from '../../core/records/content';
 import type { Tables } from './tables';
 
-export type QuestionRow = Selectable<Tables['questions']>;
+export type QuestionRow = Omit<Selectable<Tables['questions']>, 'option_order'>;
 export type SimulationRow = Selectable<Tables['simulations']>;
 
 /**

@@ -21,6 +21,8 @@ export interface Tables {
     topic_id: string;
     stem: string;
     options: string[];
+    /** Each option's position in the sheet, if the staff tool shuffled them. */
+    option_order: number[] | null;
     correct_index: number;
     commentary: string;
     /** Each is an absolute URL, or the hash of a row of `images`. */

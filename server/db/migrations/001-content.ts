@@ -25,6 +25,7 @@ create table questions (
   topic_id text not null,
   stem text not null check (stem <> ''),
   options text[] not null check (cardinality(options) = 5),
+  option_order smallint[] check (cardinality(option_order) = 5),
   correct_index smallint not null check (correct_index between 0 and 4),
   commentary text not null,
   images text[] not null check (cardinality(images) <= 3),
