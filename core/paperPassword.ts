@@ -43,3 +43,14 @@ export function gateWaitSec(gate: PasswordGate, now: number): number {
   const waitedSec = Math.abs(now - gate.waitStartedAt) / 1000;
   return Math.max(0, Math.ceil(WAIT_SEC - waitedSec));
 }
+
+/** The gate that matches the server's `Retry-After`. */
+export function gateWithWait(
+  now: number,
+  waitSec: number = WAIT_SEC,
+): PasswordGate {
+  return {
+    failures: 0,
+    waitStartedAt: now - Math.max(0, WAIT_SEC - waitSec) * 1000,
+  };
+}

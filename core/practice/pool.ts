@@ -1,0 +1,32 @@
+import type { QuestionStats } from '../analysis/questionStats';
+import { isInBank } from '../entitlement';
+import type { Attempt } from '../records/attempt';
+import type { IndexEntry, QuestionIndex } from '../records/content';
+
+/** The questions of a simulation being sat, whose keys no screen may give away. */
+export function sealedQuestionIds(running: readonly Attempt[]): string[] {
+  return running.flatMap(attempt =>
+    attempt.kind === 'simulation' ? attempt.questionIds : [],
+  );
+}
+
+export interface PoolOwner {
+  enrolled: boolean;
+  stats: QuestionStats;
+  favorites: { has(questionId: string): boolean };
+  sealed: ReadonlySet<string>;
+}
+
+/** What a practice may draw on: the bank, and whatever the user has sat or starred. */
+export function practicePool(
+  index: QuestionIndex,
+  { enrolled, stats, favorites, sealed }: PoolOwner,
+): IndexEntry[] {
+  return [...index.values()].filter(
+    entry =>
+      (isInBank(entry, enrolled) ||
+        stats.has(entry.id) ||
+        favorites.has(entry.id)) &&
+      !sealed.has(entry.id),
+  );
+}

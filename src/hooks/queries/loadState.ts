@@ -1,0 +1,35 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../useRuntime';
+
+/** Data that is on the device is `ready`, however old: the banner tells the rest. */
+export interface LoadState {
+  status: 'loading' | 'failed' | 'ready';
+  /** For Retry and pull-to-refresh. */
+  refresh(): Promise<unknown>;
+}
+
+export function useLoadState(
+  query: UseQueryResult,
+  onDevice: boolean,
+): LoadState {
+  const { presence } = useRuntime();
+  const refresh = (): Promise<unknown> =>
+    // Offline a query only pauses, and would keep a spinner turning.
+    Promise.race([query.refetch(), presence.whenUnreachable()]);
+  if (onDevice) return { status: 'ready', refresh };
+  const stuck = query.isPaused || (query.isError && !query.isFetching);
+  return { status: stuck ? 'failed' : 'loading', refresh };
+}
+
+/** The state of a screen that needs all of these. */
+export function allLoaded(...states: LoadState[]): LoadState {
+  const statuses = states.map(state => state.status);
+  return {
+    status: statuses.includes('failed')
+      ? 'failed'
+      : statuses.includes('loading')
+        ? 'loading'
+        : 'ready',
+    refresh: () => Promise.all(states.map(state => state.refresh())),
+  };
+}

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { History } from '../../../core/analysis/history';
+import { sealedQuestionIds } from '../../../core/practice/pool';
+import type { Attempt } from '../../../core/records/attempt';
+import { useAccount } from '../useAccount';
+import { useLoadState, type LoadState } from './loadState';
+import { usePull } from './usePull';
+
+export function useHistory(): LoadState & { history: History } {
+  const { store } = useAccount().attempts;
+  const history = useStore(store, state => state.history);
+  const loaded = useStore(store, state => state.historyLoaded);
+  const fetched = useStore(store, state => state.cursor !== null);
+  const state = useLoadState(
+    usePull('attempts'),
+    fetched || history.length > 0,
+  );
+  return { history, ...state, status: loaded ? state.status : 'loading' };
+}
+
+/** A running or finished attempt. A running one changes with every answer. */
+export function useAttempt(attemptId: string): Attempt | undefined {
+  const { attempts } = useAccount();
+  return useStore(attempts.store, () => attempts.find(attemptId));
+}
+
+/** Ids alone, so that a screen under the exam does not redraw with every answer. */
+export function useRunningIds(kind: Attempt['kind']): string[] {
+  return useStore(
+    useAccount().attempts.store,
+    useShallow(state =>
+      state.running
+        .filter(attempt => attempt.kind === kind)
+        .map(attempt => attempt.id),
+    ),
+  );
+}
+
+/** Questions whose key, commentary and past results must stay hidden for now. */
+export function useSealedQuestionIds(): ReadonlySet<string> {
+  const ids = useStore(
+    useAccount().attempts.store,
+    useShallow(state => sealedQuestionIds(state.running)),
+  );
+  return useMemo(() => new Set(ids), [ids]);
+}

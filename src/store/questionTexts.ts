@@ -1,0 +1,106 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { inBatches } from '../../core/inBatches';
+import {
+  MAX_IDS_PER_REQUEST,
+  questionSchema,
+  type Question,
+} from '../../core/records/content';
+import type { Keys } from '../../core/scoring';
+import type { Api } from '../services/api/Api';
+import type { Shelf } from '../services/shelf';
+import type { QuestionIndexStore } from './questionIndex';
+
+export interface QuestionTextsState {
+  /** Finds a question already in memory. A new function after each change. */
+  peek: (id: string) => Question | undefined;
+  /** Tells whether a question's text is on this device. A new function after each change. */
+  isOnDevice: (id: string) => boolean;
+}
+
+/** The full text of the questions that this phone has needed. None is ever evicted. */
+export interface QuestionTexts {
+  store: StoreApi<QuestionTextsState>;
+  /** Current keys, good even before the index has been read. */
+  keys: Keys;
+  list(): Promise<void>;
+  /** Brings questions into memory from the device, and the rest from the server. */
+  load(ids: readonly string[]): Promise<void>;
+  /** Brings into memory those that are on the device. */
+  loadFromDevice(ids: readonly string[]): Promise<void>;
+  download(ids: readonly string[]): Promise<void>;
+  keep(questions: readonly Question[]): Promise<void>;
+}
+
+export function createQuestionTexts(
+  api: Api,
+  shelf: Shelf,
+  index: QuestionIndexStore,
+): QuestionTexts {
+  const inMemory = new Map<string, Question>();
+  const onDevice = new Set<string>();
+  const memoryView = (): Pick<QuestionTextsState, 'peek'> => ({
+    peek: id => inMemory.get(id),
+  });
+  const deviceView = (): Pick<QuestionTextsState, 'isOnDevice'> => ({
+    isOnDevice: id => onDevice.has(id),
+  });
+  const store = createStore<QuestionTextsState>(() => ({
+    ...memoryView(),
+    ...deviceView(),
+  }));
+  let listing: Promise<void> | undefined;
+
+  const notInMemory = (ids: readonly string[]): string[] =>
+    ids.filter(id => !inMemory.has(id));
+
+  async function keep(questions: readonly Question[]): Promise<void> {
+    await index.absorb(questions);
+    for (const question of questions) {
+      if (question.revision < (inMemory.get(question.id)?.revision ?? 0))
+        continue;
+      inMemory.set(question.id, question);
+      onDevice.add(question.id);
+      shelf.write('question', question.id, question);
+    }
+    store.setState({ ...memoryView(), ...deviceView() });
+  }
+
+  async function download(ids: readonly string[]): Promise<void> {
+    for (const batch of inBatches(ids, MAX_IDS_PER_REQUEST)) {
+      await keep(await api.getQuestions(batch));
+    }
+  }
+
+  async function loadFromDevice(ids: readonly string[]): Promise<void> {
+    const wanted = notInMemory(ids);
+    for (const batch of inBatches(wanted, MAX_IDS_PER_REQUEST)) {
+      for (const [id, question] of await shelf.read(
+        'question',
+        batch,
+        questionSchema,
+      )) {
+        if (!inMemory.has(id)) inMemory.set(id, question);
+      }
+    }
+    if (wanted.length > 0) store.setState(memoryView());
+  }
+
+  return {
+    store,
+    keys: {
+      get: id => index.store.getState().entries.get(id) ?? inMemory.get(id),
+    },
+    list: () =>
+      (listing ??= shelf.listIds('question').then(ids => {
+        ids.forEach(id => onDevice.add(id));
+        store.setState(deviceView());
+      })),
+    async load(ids) {
+      await loadFromDevice(ids);
+      await download(notInMemory(ids));
+    },
+    loadFromDevice,
+    download,
+    keep,
+  };
+}
