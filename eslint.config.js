@@ -69,6 +69,7 @@ module.exports = defineConfig(
   forbid(['src/hooks/**'], [...outsideApp, ...views]),
   forbid(['src/store/**'], [...outsideApp, ...views, 'hooks']),
   forbid(['src/services/**'], [...outsideApp, ...views, 'hooks', 'store']),
+  forbid(['src/services/native/*.tsx'], [...outsideApp, 'screens']),
   forbid(['server/**'], [...unshipped, 'src']),
   forbid(['core/**'], [...outsideApp, 'src'], ['^react', '^node:']),
 );
