@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  fonts,
+  maxFontScaleOf,
+  textStyles,
+  usePalette,
+  type TextVariant,
+  type Tone,
+} from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: TextStyle['textAlign'];
+  header?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  align,
+  header,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      role={header ? 'heading' : undefined}
+      maxFontSizeMultiplier={maxFontScaleOf(variant)}
+      style={[
+        textStyles[variant],
+        { color: palette[tone], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+interface EmphasisProps {
+  tone?: Tone;
+  children?: ReactNode;
+}
+
+/** Bold words inside an AppText, at its size. */
+export function Emphasis({
+  tone = 'text',
+  children,
+}: EmphasisProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text style={{ fontFamily: fonts.bold, color: palette[tone] }}>
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  paletteStyles,
+  radius,
+  readableColumn,
+  scaled,
+  space,
+  usePalette,
+} from '../../theme';
+import { AppText } from '../AppText';
+import { Tappable } from '../Tappable';
+
+/** Give it to the navigator as `tabBar={props => <FloatingTabBar {...props} />}`. */
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[
+        styles.dock,
+        { paddingBottom: Math.max(insets.bottom + space.xs, space.md) },
+      ]}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          const focused = index === state.index;
+          const open = (): void => {
+            const press = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!focused && !press.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
+          };
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-label={options?.title}
+              aria-selected={focused}
+              onPress={open}
+              style={styles.tab}
+            >
+              <View aria-hidden style={focused && styles.disc}>
+                {options?.tabBarIcon?.({
+                  focused,
+                  color: focused ? palette.onMain : palette.text,
+                  size: scaled(24),
+                })}
+              </View>
+              {!focused && (
+                <AppText variant="tab" numberOfLines={1} adjustsFontSizeToFit>
+                  {options?.title}
+                </AppText>
+              )}
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = paletteStyles(palette => ({
+  dock: {
+    ...readableColumn,
+    position: 'absolute',
+    bottom: 0,
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    minHeight: scaled(70),
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.card,
+    boxShadow: palette.floatingShadow,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  disc: {
+    width: scaled(58),
+    height: scaled(58),
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.main,
+  },
+}));

@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space, TOUCH_TARGET, type Tint, type Tone } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconDisc } from '../IconDisc';
+import { Tappable } from '../Tappable';
+import { WrapRow } from '../WrapRow';
+
+interface ListRowProps extends ViewProps {
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  iconTone?: Tint;
+  /** Beside the title, or under it when there is no room. */
+  badge?: ReactNode;
+  trailing?: ReactNode;
+  /** On by default in a pressable row with nothing trailing. */
+  chevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  tone,
+  icon,
+  iconTone,
+  badge,
+  trailing,
+  chevron,
+  children,
+  style,
+  ...frameProps
+}: ListRowProps): ReactElement {
+  const Frame = frameProps.onPress ? Tappable : View;
+  const hasChevron = chevron ?? (Frame === Tappable && !trailing);
+  return (
+    <Frame style={[styles.row, style]} {...frameProps}>
+      {icon && <IconDisc icon={icon} tone={iconTone} size={44} />}
+      <View style={styles.texts}>
+        <WrapRow justify="space-between">
+          <AppText variant="bodyStrong" tone={tone} style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </WrapRow>
+        {!!subtitle && (
+          <AppText variant="caption" tone="quiet">
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {hasChevron && <Icon icon={ChevronRight} />}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+  },
+  texts: { flex: 1, gap: 2 },
+  title: { flexShrink: 1 },
+  trailing: { maxWidth: '50%' },
+});

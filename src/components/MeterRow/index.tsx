@@ -1,0 +1,70 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { space, type Tone } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Meter } from '../Meter';
+import { Tappable } from '../Tappable';
+
+interface MeterRowProps {
+  title: string;
+  /** What the bar shows, in words or digits: "84%". */
+  figure: string;
+  /** From 0 to 1. */
+  value: number;
+  tone: 'correct' | 'wrong' | 'caution' | 'quiet';
+  figureIcon?: LucideIcon;
+  caption?: string;
+  onPress?: () => void;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MeterRow({
+  title,
+  figure,
+  value,
+  tone,
+  figureIcon,
+  caption,
+  style,
+  ...frameProps
+}: MeterRowProps): ReactElement {
+  const Frame = frameProps.onPress ? Tappable : View;
+  const figureTone: Tone = tone === 'quiet' ? 'text' : tone;
+  return (
+    <Frame
+      accessible
+      role={frameProps.onPress ? 'button' : 'group'}
+      style={[styles.row, style]}
+      {...frameProps}
+    >
+      <View style={styles.line}>
+        <AppText style={styles.title}>{title}</AppText>
+        {figureIcon && <Icon icon={figureIcon} size={16} tone={figureTone} />}
+        <AppText
+          variant="bodyStrong"
+          tone={figureTone}
+          align="right"
+          style={styles.figure}
+        >
+          {figure}
+        </AppText>
+      </View>
+      <Meter value={value} tone={tone} />
+      {!!caption && (
+        <AppText variant="caption" tone="quiet">
+          {caption}
+        </AppText>
+      )}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  title: { flex: 1 },
+  figure: { maxWidth: '50%' },
+});

@@ -1,0 +1,106 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { paletteStyles, readableColumn, space, usePalette } from '../../theme';
+import { CoveredHeightContext } from './contentPadding';
+import { PageBannerContext } from './PageBannerContext';
+import { PageScroll, type ScrollOptions } from './PageScroll';
+
+const GRADIENT_STOPS = [0, 0.3, 1] as const;
+
+interface PageProps extends ScrollOptions {
+  topBar?: ReactNode;
+  /** Pinned at the foot, above the tab bar and the keyboard. */
+  footer?: ReactNode;
+  /** Without the yellow gradient, as behind a question. */
+  plain?: boolean;
+  /** Off when the content is a PageList, or scrolls in some other way. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Page({
+  topBar,
+  footer,
+  plain,
+  scroll = true,
+  children,
+  ...scrollOptions
+}: PageProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const banner = useContext(PageBannerContext);
+  const covered = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View
+      style={[
+        styles.page,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {!plain && (
+        <LinearGradient
+          colors={palette.pageGradient}
+          locations={GRADIENT_STOPS}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {topBar}
+      <View style={styles.banner}>{banner}</View>
+      <CoveredHeightContext value={footer ? 0 : covered}>
+        {scroll ? (
+          <PageScroll
+            footerHeight={footer ? footerHeight : 0}
+            {...scrollOptions}
+          >
+            {children}
+          </PageScroll>
+        ) : (
+          <View style={[styles.fixed, scrollOptions.contentStyle]}>
+            {children}
+          </View>
+        )}
+      </CoveredHeightContext>
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: covered }}>
+          <View style={[styles.footer, { paddingBottom: covered }]}>
+            <View
+              onLayout={event =>
+                setFooterHeight(event.nativeEvent.layout.height)
+              }
+              style={styles.footerContent}
+            >
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  banner: { ...readableColumn, paddingHorizontal: space.md },
+  fixed: { ...readableColumn, flex: 1 },
+  footer: {
+    borderTopWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.page,
+  },
+  footerContent: {
+    ...readableColumn,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.gap,
+  },
+}));

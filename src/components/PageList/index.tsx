@@ -1,0 +1,44 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { space } from '../../theme';
+import { useContentPadding } from '../Page/contentPadding';
+
+interface PageListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'contentContainerStyle'
+> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A long list of cards inside `<Page scroll={false}>`, spaced as a page is. */
+export function PageList<Item>(listProps: PageListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      renderScrollComponent={KeyboardAwareScrollView}
+      keyboardShouldPersistTaps="handled"
+      // Or a row added at the top would arrive out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={CardGap}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={useContentPadding()}
+      {...listProps}
+    />
+  );
+}
+
+function CardGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.gap, paddingBottom: space.gap },
+  footer: { gap: space.gap, paddingTop: space.gap },
+  gap: { height: space.gap },
+});

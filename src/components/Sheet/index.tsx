@@ -1,0 +1,139 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { paletteStyles, radius, readableColumn, space } from '../../theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+const SLIDE_MS = 220;
+
+export interface SheetControls {
+  visible: boolean;
+  title: string;
+  /** Called by the close button, a tap outside and Android's Back. */
+  onClose: () => void;
+  /** Called once it has slid away. iOS can open another sheet only then. */
+  onClosed?: () => void;
+}
+
+interface SheetProps extends SheetControls {
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Off for content with a list of its own: the sheet then takes its full height. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  onClosed,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  // The library takes 0 for "no timing given".
+  const slideMs = useReducedMotion() ? 1 : SLIDE_MS;
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackButtonPress={onClose}
+      onModalHide={onClosed}
+      animationInTiming={slideMs}
+      animationOutTiming={slideMs}
+      backdropTransitionInTiming={slideMs}
+      backdropTransitionOutTiming={slideMs}
+      backdropOpacity={1}
+      customBackdrop={<View style={styles.scrim} />}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.stage, { paddingTop: insets.top + space.lg }]}
+      >
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            !scroll && styles.fill,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText header variant="heading" style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.listContent]}>{children}</View>
+          )}
+          {!!footer && (
+            <View style={[styles.content, styles.footer]}>{footer}</View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = paletteStyles(palette => ({
+  modal: { margin: 0 },
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  fill: { flex: 1 },
+  panel: {
+    ...readableColumn,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.gap,
+  },
+  content: {
+    gap: space.gap,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  listContent: { flex: 1, paddingBottom: 0 },
+  footer: { gap: space.sm, paddingTop: space.sm },
+}));

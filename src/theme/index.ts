@@ -1,0 +1,5 @@
+export * from './palettes';
+export * from './paletteStyles';
+export * from './sizes';
+export * from './textStyles';
+export * from './usePalette';
