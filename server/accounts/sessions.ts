@@ -1,0 +1,68 @@
+import { randomBytes } from 'node:crypto';
+import { sha256Hex } from '../../core/paperPassword';
+import type { Context } from '../context';
+import type { Queries } from '../db/database';
+import { signedOut } from './caller';
+import { keyedHash } from './secrets';
+
+const IDLE_LIFETIME_MS = 2 * 365 * 24 * 3_600_000;
+
+export interface Session {
+  id: string;
+  refreshToken: string;
+}
+
+export async function openSession(
+  db: Queries,
+  uid: string,
+  now: number,
+): Promise<Session> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const { id } = await db
+    .insertInto('sessions')
+    .values({
+      uid,
+      token_hash: sha256Hex(refreshToken),
+      expires_at: new Date(now + IDLE_LIFETIME_MS),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, refreshToken };
+}
+
+/**
+ * A token stays good until its successor is used, and always has the same
+ * successor. So neither a lost reply nor a request that arrives after its own
+ * retry leaves the phone with a dead token.
+ */
+export async function rotateSession(
+  { db, settings, now }: Context,
+  refreshToken: string,
+): Promise<Session> {
+  const hash = sha256Hex(refreshToken);
+  const successor = keyedHash(settings, 'refresh', refreshToken);
+  const session = await db
+    .updateTable('sessions')
+    .set({
+      token_hash: sha256Hex(successor),
+      previous_token_hash: hash,
+      expires_at: new Date(now() + IDLE_LIFETIME_MS),
+    })
+    .where(eb => eb.or({ token_hash: hash, previous_token_hash: hash }))
+    .where('expires_at', '>', new Date(now()))
+    .returning('id')
+    .executeTakeFirst();
+  if (!session) throw signedOut();
+  return { id: session.id, refreshToken: successor };
+}
+
+export async function closeSession(
+  db: Queries,
+  refreshToken: string,
+): Promise<void> {
+  const hash = sha256Hex(refreshToken);
+  await db
+    .deleteFrom('sessions')
+    .where(eb => eb.or({ token_hash: hash, previous_token_hash: hash }))
+    .execute();
+}

@@ -1,0 +1,92 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, {
+  LogController,
+  type FastifyInstance,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
+import { sweepHourly } from './accounts/sweep';
+import { CatalogCache } from './content/catalog';
+import type { Context } from './context';
+import type { Database } from './db/database';
+import { answerError, answerNotFound } from './http/errors';
+import { speakJson } from './http/json';
+import { shedLoad } from './http/loadShedding';
+import { describeApi } from './http/openApi';
+import { mailInBackground } from './mail/background';
+import type { Mailer } from './mail/Mailer';
+import { routes } from './routes';
+import type { ServerSettings } from './settings';
+
+export interface ServerParts {
+  /** Already migrated. Closing the server leaves it open. */
+  db: Database;
+  settings: ServerSettings;
+  mailer: Mailer;
+  now(): number;
+  logger?: FastifyServerOptions['logger'];
+}
+
+const KB = 1024;
+
+function isTooFrequentToLog({ method, url }: FastifyRequest): boolean {
+  return (
+    (method === 'PUT' && url === '/attempts') ||
+    url === '/health' ||
+    url.startsWith('/images/')
+  );
+}
+
+export async function buildServer({
+  db,
+  settings,
+  mailer,
+  now,
+  logger,
+}: ServerParts): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger,
+    logController: new LogController({
+      disableRequestLogging: isTooFrequentToLog,
+    }),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: 16 * KB,
+    requestTimeout: 60_000,
+    // Room for a whole paper's ids in a query, and for the longest id, escaped, in a path.
+    http: { maxHeaderSize: 64 * KB },
+    routerOptions: { maxParamLength: KB },
+    frameworkErrors: answerError,
+    // A request that arrives while the server stops is still served.
+    return503OnClosing: false,
+  });
+  const context: Context = {
+    db,
+    settings,
+    now,
+    catalogs: new CatalogCache(db),
+    postMail: mailInBackground(app, mailer),
+  };
+
+  app.setErrorHandler(answerError).setNotFoundHandler(answerNotFound);
+  speakJson(app);
+  shedLoad(app, db);
+  sweepHourly(app, context);
+  await app.register(helmet, {
+    // Nothing here is a page, and the default policy is 250 bytes on every save.
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: "'none'" },
+    },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    threshold: 8 * KB,
+    globalDecompression: false,
+  });
+  await describeApi(app);
+  await app.register(routes, context);
+  return app;
+}

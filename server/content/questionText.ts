@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import type { Question } from '../../core/records/content';
+import type { Context } from '../context';
+import { questionFromRow } from '../db/contentRows';
+
+export const IMAGE_HASH = /^[0-9a-f]{64}$/;
+
+/** Whole questions in the order asked, with absolute image URLs. The caller has checked access. */
+export async function loadQuestions(
+  { db, settings }: Context,
+  ids: readonly string[],
+): Promise<Question[]> {
+  const rows = await db
+    .selectFrom('questions')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${ids})`)
+    .execute();
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  return ids
+    .flatMap(id => rowsById.get(id) ?? [])
+    .map(row => ({
+      ...questionFromRow(row),
+      images: row.images.map(image =>
+        IMAGE_HASH.test(image)
+          ? `${settings.publicUrl}/images/${image}`
+          : image,
+      ),
+    }));
+}

@@ -1,0 +1,16 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { CatalogCache } from './content/catalog';
+import type { Database } from './db/database';
+import type { Mail } from './mail/Mailer';
+import type { ServerSettings } from './settings';
+
+export interface Context {
+  db: Database;
+  settings: ServerSettings;
+  catalogs: CatalogCache;
+  now(): number;
+  /** Returns at once: a slow or absent mail server never shows in a reply. */
+  postMail(mail: Mail): void;
+}
+
+export type Routes = FastifyPluginAsyncZod<Context>;

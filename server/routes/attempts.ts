@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { historyOf } from '../../core/analysis/history';
+import { replayQuestionStats } from '../../core/analysis/questionStats';
+import {
+  attemptSchema,
+  attemptUploadSchema,
+  questionStatSchema,
+} from '../../core/records/attempt';
+import { removalSchema } from '../../core/records/fields';
+import { inUsersTurn } from '../accounts/caller';
+import type { Routes } from '../context';
+import { DONE, doneSchema } from '../http/json';
+import { answers } from '../http/openApi';
+import {
+  isAttemptDeleted,
+  listAttemptChanges,
+  markAttemptsDeleted,
+} from '../work/attemptHistory';
+import { saveAttempt } from '../work/saveAttempt';
+import { changesQuerySchema, recordParamsSchema } from './params';
+
+const MAX_ATTEMPT_BYTES = 512 * 1024;
+
+export const saveRoute: Routes = async (app, context) => {
+  app.put(
+    '/attempts',
+    {
+      bodyLimit: MAX_ATTEMPT_BYTES,
+      compress: false,
+      schema: {
+        summary: 'Stores an attempt, or merges it with the stored copy',
+        body: attemptUploadSchema,
+        response: answers(attemptSchema),
+      },
+    },
+    ({ sessionId, body }) => saveAttempt(context, sessionId, body),
+  );
+};
+
+export const attemptRoutes: Routes = async (app, { db, catalogs }) => {
+  app.get(
+    '/attempts',
+    {
+      schema: {
+        summary: 'Attempts in revision order, or what changed after a revision',
+        querystring: changesQuerySchema.extend({
+          limit: z.coerce.number().int().positive().optional(),
+        }),
+        response: answers(z.array(z.union([attemptSchema, removalSchema]))),
+      },
+    },
+    async ({ caller, query }) => {
+      const { simulations } = await catalogs.atLeast(caller.contentRevision);
+      return listAttemptChanges(db, caller.uid, simulations, query);
+    },
+  );
+
+  app.delete(
+    '/attempts/:id',
+    {
+      schema: {
+        summary: 'Deletes an attempt for good, uploaded yet or not',
+        params: recordParamsSchema,
+        response: answers(doneSchema),
+      },
+    },
+    request =>
+      inUsersTurn(db, request, async (trx, { uid }) => {
+        const { id } = request.params;
+        if (await isAttemptDeleted(trx, uid, id)) return DONE;
+        await trx
+          .deleteFrom('attempts')
+          .where(eb => eb.and({ uid, id }))
+          .execute();
+        await markAttemptsDeleted(trx, uid, [id]);
+        return DONE;
+      }),
+  );
+
+  app.get(
+    '/question-stats',
+    {
+      schema: {
+        summary: 'Each question’s record over the finished attempts',
+        response: answers(z.array(questionStatSchema)),
+      },
+    },
+    async ({ caller: { uid, contentRevision } }) => {
+      const { simulations, questions } =
+        await catalogs.atLeast(contentRevision);
+      const all = await listAttemptChanges(db, uid, simulations, { since: 0 });
+      const history = historyOf(all.filter(change => 'kind' in change));
+      return [...replayQuestionStats(history, questions).values()];
+    },
+  );
+};
