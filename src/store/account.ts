@@ -107,6 +107,7 @@ export async function openAccount(
     shelf: content,
     texts,
     images,
+    profile,
     isOnline: () => presence.getState().online,
   });
   const runningQuestionIds = (): string[] =>

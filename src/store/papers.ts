@@ -15,6 +15,7 @@ import type { Api } from '../services/api/Api';
 import type { Clock } from '../services/deviceServices';
 import type { ImageCache } from '../services/imageCache';
 import type { Shelf } from '../services/shelf';
+import type { ProfileStore } from './profile';
 import type { QuestionTexts } from './questionTexts';
 
 const savedPaperSchema = z.object({
@@ -62,6 +63,7 @@ interface PapersParts {
   shelf: Shelf;
   texts: QuestionTexts;
   images: ImageCache;
+  profile: ProfileStore;
   isOnline(): boolean;
 }
 
@@ -71,6 +73,7 @@ export function createPapers({
   shelf,
   texts,
   images,
+  profile,
   isOnline,
 }: PapersParts): PapersStore {
   const store = createStore<PapersState>(() => ({
@@ -120,7 +123,11 @@ export function createPapers({
     simulationId: string,
     password: string,
   ): Promise<SavedPaper> {
-    const { simulation, questions } = await api.getPaper(simulationId);
+    const [{ simulation, questions }] = await Promise.all([
+      api.getPaper(simulationId),
+      // An exam begun without knowing of a "Delete my data" would be dropped.
+      profile.pull(),
+    ]);
     await texts.keep(questions);
     const paper: SavedPaper = {
       simulation,

@@ -1,0 +1,62 @@
+import { ACCOUNT_PASSWORD } from './phone';
+import { CANDIDATE, MINUTE, openSchool } from './school';
+
+test('a refused refresh signs out, and the work is sent after the next sign-in', async () => {
+  const { phone, backend, clock, storedAttempts } = await openSchool();
+  const id = await phone.startExam();
+  backend.expireSessions();
+  await phone.answer(id, [2]);
+  expect(phone.runtime.session.store.getState()).toEqual({
+    account: null,
+    expiredEmail: CANDIDATE,
+  });
+  expect(phone.secrets.size).toBe(0);
+  await phone.signIn(CANDIDATE);
+  await clock.advance(0);
+  expect((await storedAttempts())[0].answers[0]).toBe(2);
+});
+
+test('a refresh whose reply is lost leaves the user signed in', async () => {
+  const { phone, backend, clock } = await openSchool();
+  const id = await phone.startExam();
+  backend.expireAccessTokens();
+  phone.network.inject({ on: 'refresh', times: 1, loseReply: true });
+  await phone.answer(id, [2]);
+  await clock.advance(MINUTE);
+  expect(phone.outbox.unsent).toBe(0);
+});
+
+test("one account's unsent work is hidden from the next, and waits for its owner", async () => {
+  const { phone, clock, storedAttempts } = await openSchool();
+  const id = await phone.startExam();
+  phone.setOffline(true);
+  await phone.answer(id, [4]);
+  await phone.runtime.session.signOut();
+  phone.setOffline(false);
+
+  await phone.signIn('classmate@school.example', 'register');
+  await clock.advance(2 * MINUTE);
+  await phone.refresh();
+  expect(phone.attempts).toEqual([]);
+  expect(phone.account.papers.store.getState().papers.size).toBe(0);
+  expect((await storedAttempts())[0].answers[0]).toBeNull();
+
+  await phone.runtime.session.signOut();
+  await phone.signIn(CANDIDATE);
+  await clock.advance(0);
+  expect((await storedAttempts())[0].answers[0]).toBe(4);
+});
+
+test('deleting the account leaves nothing of it on the phone', async () => {
+  const { phone, clock } = await openSchool();
+  await phone.account.papers.downloadImages(
+    await phone.download('first'),
+    () => {},
+  );
+  await phone.answer(await phone.startExam(), [0]);
+  const storages = [phone.storage('records'), phone.storage('content')];
+  await phone.runtime.session.eraseAccount(ACCOUNT_PASSWORD);
+  await clock.advance(MINUTE);
+  expect(storages.map(storage => storage.values.size)).toEqual([0, 0]);
+  expect([phone.secrets.size, phone.folder.files.size]).toEqual([0, 0]);
+});

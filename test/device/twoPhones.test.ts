@@ -1,0 +1,102 @@
+import { CANDIDATE, MINUTE, openSchool, question } from './school';
+
+async function sit(phone, answers, simulationId = 'first') {
+  const id = await phone.startExam(simulationId);
+  await phone.answer(id, answers);
+  phone.account.sittings.submit(id);
+  return id;
+}
+
+test('an exam begun on one phone resumes on the other, and ends on both', async () => {
+  const { phone, clock, newPhone } = await openSchool();
+  const id = await phone.startExam();
+  await phone.answer(id, [0, 1]);
+  phone.account.sittings.goTo(id, 5);
+  phone.setForeground(false);
+  await clock.advance(0);
+
+  const other = await newPhone();
+  expect(other.attempts).toMatchObject([
+    { id, position: 5, state: 'in_progress' },
+  ]);
+  other.account.sittings.answer(id, 5, 0);
+  other.account.sittings.submit(id);
+  await clock.advance(1000);
+  await phone.answer(id, [3]);
+  expect(phone.attempts).toMatchObject([{ state: 'submitted', score: 1.75 }]);
+  expect(phone.attempts).toEqual(other.attempts);
+});
+
+test('two exams started offline on two phones are both kept', async () => {
+  const { phone, clock, newPhone, storedAttempts } = await openSchool();
+  const other = await newPhone();
+  await other.download('second');
+  other.setOffline(true);
+  const second = await other.startExam('second');
+  await phone.startExam('first');
+  other.setOffline(false);
+  await other.answer(second, [0, 0]);
+  other.account.sittings.submit(second);
+  await clock.advance(MINUTE);
+  expect(await storedAttempts()).toMatchObject([
+    { id: second, score: 2 },
+    { state: 'in_progress' },
+  ]);
+});
+
+test('a refresh brings deletions, new scores, keys and wording', async () => {
+  const { phone, clock, newPhone, publish } = await openSchool();
+  const kept = await sit(phone, [1]);
+  const deleted = await sit(phone, [0], 'second');
+  await clock.advance(0);
+  const other = await newPhone();
+  await clock.advance(1000);
+
+  phone.account.attempts.remove(deleted);
+  publish(question(0, { correctIndex: 1, stem: 'Corretta' }));
+  await clock.advance(0);
+  await other.refresh();
+  expect(other.attempts).toMatchObject([{ id: kept, score: 1 }]);
+  expect(other.account.texts.keys.get('q0').correctIndex).toBe(1);
+  expect(other.account.texts.store.getState().peek('q0').stem).toBe('Corretta');
+  const [since] = other.network.calls.findLast(
+    call => call.name === 'listAttemptChanges',
+  ).args;
+  expect(since).toBeGreaterThan(0);
+});
+
+test('an old queue brings back nothing from before "Delete my data"', async () => {
+  const { phone, clock, newPhone, storedAttempts } = await openSchool();
+  await sit(phone, [0]);
+  await clock.advance(0);
+  phone.setOffline(true);
+  await sit(phone, [1]);
+  await (await newPhone()).account.profile.eraseData();
+
+  phone.setOffline(false);
+  await clock.advance(MINUTE);
+  expect(phone.attempts).toEqual([]);
+  const later = await sit(phone, [0]);
+  await clock.advance(0);
+  expect(await storedAttempts()).toMatchObject([{ id: later }]);
+});
+
+test('an exam unlocked after a "Delete my data" elsewhere is kept', async () => {
+  const { phone, clock, newPhone, storedAttempts } = await openSchool();
+  await (await newPhone()).account.profile.eraseData();
+  await sit(phone, [0]);
+  await clock.advance(0);
+  expect(await storedAttempts()).toMatchObject([{ score: 1 }]);
+});
+
+test('enrolling brings the rest of the bank', async () => {
+  const { phone, backend, publish } = await openSchool();
+  publish(question(90, { free: false }));
+  publish(question(91));
+  await phone.refresh();
+  expect(phone.account.texts.keys.get('q90')).toBeUndefined();
+  backend.enrol(CANDIDATE);
+  await phone.account.profile.confirmEmail(backend.lastCode(CANDIDATE));
+  await phone.refresh();
+  expect(phone.account.texts.keys.get('q90')).toBeDefined();
+});
