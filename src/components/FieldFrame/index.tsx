@@ -6,6 +6,7 @@ import {
   radius,
   scaled,
   space,
+  usePalette,
 } from '../../theme';
 import { AppText } from '../AppText';
 import { InlineMessage } from '../InlineMessage';
@@ -33,23 +34,24 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const styles = useStyles();
+  const palette = usePalette();
   const outcome = error || success;
+  const outcomeTone = error ? 'wrong' : 'correct';
+  const restingEdge = focused ? palette.main : palette.edge;
+  const edge = outcome ? palette[outcomeTone] : restingEdge;
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
       <View
         style={[
           styles.box,
-          focused && styles.focused,
-          !!success && styles.accepted,
-          !!error && styles.refused,
+          { borderColor: edge },
+          focused && { boxShadow: `0 0 0 1px ${edge}` },
         ]}
       >
         {children}
       </View>
-      {!!outcome && (
-        <InlineMessage text={outcome} tone={error ? 'wrong' : 'correct'} />
-      )}
+      {!!outcome && <InlineMessage text={outcome} tone={outcomeTone} />}
       {!outcome && !!hint && (
         <AppText variant="caption" tone="quiet">
           {hint}
@@ -72,10 +74,4 @@ const useStyles = paletteStyles(palette => ({
     borderColor: palette.edge,
     backgroundColor: palette.field,
   },
-  focused: {
-    borderColor: palette.main,
-    boxShadow: `0 0 0 1px ${palette.main}`,
-  },
-  accepted: { borderColor: palette.correct },
-  refused: { borderColor: palette.wrong },
 }));
