@@ -1,0 +1,62 @@
+import { sql, type SqlBool } from 'kysely';
+import { emailSchema } from '../../core/records/account';
+import type { Queries } from '../db/database';
+
+export interface EnrolmentReport {
+  changed: string[];
+  /** Those that already were as asked. */
+  unchanged: string[];
+}
+
+function distinctAddresses(emails: readonly string[]): string[] {
+  return [...new Set(emails.map(email => emailSchema.parse(email)))].sort();
+}
+
+function reportOn(
+  addresses: readonly string[],
+  changedRows: readonly { email: string }[],
+): EnrolmentReport {
+  const changed = new Set(changedRows.map(row => row.email));
+  return {
+    changed: [...changed],
+    unchanged: addresses.filter(address => !changed.has(address)),
+  };
+}
+
+/** An address need not have registered. It counts as enrolled once it is confirmed. */
+export async function enrol(
+  db: Queries,
+  emails: readonly string[],
+): Promise<EnrolmentReport> {
+  const addresses = distinctAddresses(emails);
+  const rows = await db
+    .insertInto('enrolments')
+    .columns(['email'])
+    .expression(sql`select unnest(${addresses}::text[])`)
+    .onConflict(conflict =>
+      conflict
+        .column('email')
+        .doUpdateSet({ ended_at: null })
+        .where('enrolments.ended_at', 'is not', null),
+    )
+    .returning('email')
+    .execute();
+  return reportOn(addresses, rows);
+}
+
+/** The row stays, since work done before `endedAt` is still accepted. */
+export async function unenrol(
+  db: Queries,
+  emails: readonly string[],
+  endedAt: Date = new Date(),
+): Promise<EnrolmentReport> {
+  const addresses = distinctAddresses(emails);
+  const rows = await db
+    .updateTable('enrolments')
+    .set({ ended_at: endedAt })
+    .where(sql<SqlBool>`email = any(${addresses}::text[])`)
+    .where('ended_at', 'is', null)
+    .returning('email')
+    .execute();
+  return reportOn(addresses, rows);
+}

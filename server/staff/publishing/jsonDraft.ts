@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { defaultDurationMin } from '../../../core/examFormat';
+import { hashPaperPassword } from '../../../core/paperPassword';
+import { contentIdSchema } from '../../../core/records/fields';
+import { readText } from '../files/readText';
+import { StaffError } from '../findings';
+import { MAX_ROWS } from '../limits';
+import { figure, messageOf } from '../wording';
+import type { Draft, Entry } from './draft';
+
+const listSchema = z.array(z.unknown()).default([]);
+const listsSchema = z.object({
+  subjects: listSchema,
+  questions: listSchema,
+  simulations: listSchema,
+});
+const namedSchema = z.object({ id: contentIdSchema });
+const shorthandSchema = z.looseObject({});
+
+export async function readJson(path: string): Promise<unknown> {
+  const { text } = await readText(path);
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new StaffError(`${path} is not valid JSON: ${messageOf(error)}.`);
+  }
+}
+
+/** A simulation may give its password in the clear, and leave its duration out. */
+function spelledOut(given: unknown): unknown {
+  const simulation = shorthandSchema.safeParse(given).data;
+  if (!simulation) return given;
+  const { id, password, questionIds } = simulation;
+  if (typeof password === 'string' && password.trim()) {
+    simulation.passwordHash = hashPaperPassword(String(id), password);
+  }
+  simulation.durationMin ??= defaultDurationMin(
+    [questionIds].flat().length || 1,
+  );
+  return simulation;
+}
+
+export function jsonDraft(content: unknown): Draft {
+  const lists = listsSchema.safeParse(content).data;
+  const longest = Math.max(
+    0,
+    ...Object.values(lists ?? {}).map(list => list.length),
+  );
+  if (!lists || longest === 0) {
+    throw new StaffError(
+      'There is nothing to publish. JSON content is an object with the lists "subjects", "questions" and "simulations".',
+    );
+  }
+  if (longest > MAX_ROWS) {
+    throw new StaffError(
+      `A list holds ${figure(longest)} records, and the limit is ${figure(MAX_ROWS)}. Split the file.`,
+    );
+  }
+
+  let position = 0;
+  const entries = (kind: string, records: unknown[]): Entry[] =>
+    records.map((given, i) => {
+      const name = namedSchema.safeParse(given).data?.id ?? `number ${i + 1}`;
+      return {
+        place: { label: `${kind} ${name}`, position: position++ },
+        given,
+      };
+    });
+  return {
+    subjects: entries('Subject', lists.subjects),
+    questions: entries('Question', lists.questions),
+    simulations: entries('Simulation', lists.simulations.map(spelledOut)),
+  };
+}

@@ -1,0 +1,26 @@
+/** Spacing, a final stop and capitals make no other answer, except in symbols such as Aa and AA. */
+function gistOf(option: string): string {
+  return option
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/[.;]$/, '')
+    .replaceAll('’', "'")
+    .replace(/\p{L}{5,}|\p{Lu}\p{Ll}{2,}/gu, word => word.toLowerCase());
+}
+
+/** For each of `options`, where the same answer is in `others`, or -1. */
+export function positionsIn(
+  options: readonly string[],
+  others: readonly string[],
+): number[] {
+  const gists = others.map(gistOf);
+  return options.map(option => gists.indexOf(gistOf(option)));
+}
+
+export function isReordered(
+  before: readonly string[],
+  after: readonly string[],
+): boolean {
+  return positionsIn(before, after).some((now, was) => now >= 0 && now !== was);
+}

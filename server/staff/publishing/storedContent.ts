@@ -1,0 +1,59 @@
+import type { Exposure } from '../../../core/access/questions';
+import type {
+  AuthoredQuestion,
+  AuthoredSimulation,
+  Subject,
+} from '../../../core/records/content';
+import {
+  exposureFromRow,
+  questionFromRow,
+  simulationFromRow,
+} from '../../db/contentRows';
+import type { Queries } from '../../db/database';
+
+export interface StoredQuestion {
+  record: AuthoredQuestion;
+  exposure: Exposure;
+  optionOrder: number[] | null;
+}
+
+export interface StoredContent {
+  subjects: ReadonlyMap<string, Subject>;
+  questions: ReadonlyMap<string, StoredQuestion>;
+  simulations: ReadonlyMap<string, AuthoredSimulation>;
+  /** The simulations whose paper someone has unlocked. */
+  releasedIds: ReadonlySet<string>;
+}
+
+export async function loadStoredContent(db: Queries): Promise<StoredContent> {
+  const subjects = await db.selectFrom('subjects').selectAll().execute();
+  const topics = await db.selectFrom('topics').selectAll().execute();
+  const questions = await db.selectFrom('questions').selectAll().execute();
+  const simulations = await db.selectFrom('simulations').selectAll().execute();
+  const unlocks = await db
+    .selectFrom('paper_unlocks')
+    .select('simulation_id')
+    .distinct()
+    .execute();
+
+  const subjectsById = new Map<string, Subject>(
+    subjects.map(({ id, name }) => [id, { id, name, topics: [] }]),
+  );
+  for (const { subject_id, id, name } of topics) {
+    subjectsById.get(subject_id)?.topics.push({ id, name });
+  }
+  return {
+    subjects: subjectsById,
+    questions: new Map(
+      questions.map(row => {
+        const { revision, ...record } = questionFromRow(row);
+        const exposure = exposureFromRow(row);
+        return [row.id, { record, exposure, optionOrder: row.option_order }];
+      }),
+    ),
+    simulations: new Map(
+      simulations.map(row => [row.id, simulationFromRow(row)]),
+    ),
+    releasedIds: new Set(unlocks.map(unlock => unlock.simulation_id)),
+  };
+}
