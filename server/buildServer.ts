@@ -69,6 +69,10 @@ export async function buildServer({
   };
 
   app.setErrorHandler(answerError).setNotFoundHandler(answerNotFound);
+  app.addHook('preClose', async () => {
+    // A connection that is busy now would otherwise idle for over a minute after its reply.
+    app.server.keepAliveTimeout = 1;
+  });
   speakJson(app);
   shedLoad(app, db);
   sweepHourly(app, context);

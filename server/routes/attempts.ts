@@ -88,7 +88,7 @@ export const attemptRoutes: Routes = async (app, { db, catalogs }) => {
     async ({ caller: { uid, contentRevision } }) => {
       const { simulations, questions } =
         await catalogs.atLeast(contentRevision);
-      const all = await listAttemptChanges(db, uid, simulations, { since: 0 });
+      const all = await listAttemptChanges(db, uid, simulations, {});
       const history = historyOf(all.filter(change => 'kind' in change));
       return [...replayQuestionStats(history, questions).values()];
     },

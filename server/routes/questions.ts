@@ -71,7 +71,7 @@ export const questionRoutes: Routes = async (app, context) => {
         response: answers(z.array(z.union([indexEntrySchema, removalSchema]))),
       },
     },
-    async ({ caller, query: { since } }, reply) => {
+    async ({ caller, query: { since = 0 } }, reply) => {
       const catalog = await catalogs.atLeast(caller.contentRevision);
       const changed = [...catalog.questions.values()].filter(
         ({ revision }) => revision > since,

@@ -24,12 +24,12 @@ export async function takeRevisions(
   return last - count + 1;
 }
 
-/** One statement, so that attempts and removals come from the same instant. From 0 there is nothing to remove. */
+/** One statement, so that attempts and removals come from the same instant. Without `since`, attempts only. */
 export async function listAttemptChanges(
   db: Queries,
   uid: string,
   papers: Papers,
-  { since, limit }: { since: number; limit?: number },
+  { since, limit }: { since?: number; limit?: number },
 ): Promise<(Attempt | Removal)[]> {
   const { rows } = await sql<
     AttemptRow | { id: string; revision: number; sheet: null }
@@ -37,10 +37,10 @@ export async function listAttemptChanges(
     select page.*, simulation_id, question_ids, state, score, sheet
     from (
       select uid, id, revision from attempts
-      where uid = ${uid} and revision > ${since}::bigint
+      where uid = ${uid} and revision > ${since ?? 0}::bigint
       union all
       select uid, id, revision from deleted_attempts
-      where uid = ${uid} and revision > ${since}::bigint and ${since > 0}
+      where uid = ${uid} and revision > ${since ?? 0}::bigint and ${since !== undefined}
       order by revision limit ${limit ?? null}
     ) page
     left join attempts using (uid, id)

@@ -20,11 +20,11 @@ export async function administer(statement: string) {
   }
 }
 
-/** A database of its own, with no tables. */
-export async function createEmptyDatabase() {
+/** A database of its own, made from one that nobody is connected to. */
+export async function copyDatabase(template: string) {
   const name = `corsia_test_${randomUUID().replaceAll('-', '')}`;
   await administer(
-    `create database ${name} template template0 encoding 'UTF8'`,
+    `create database ${name} template ${template} encoding 'UTF8'`,
   );
   const url = siblingDatabaseUrl(serverUrl, name);
   const db = openDatabase(url);
@@ -39,7 +39,9 @@ export async function createEmptyDatabase() {
   };
 }
 
-export type TestDatabase = Awaited<ReturnType<typeof createEmptyDatabase>>;
+export type TestDatabase = Awaited<ReturnType<typeof copyDatabase>>;
+
+export const createEmptyDatabase = () => copyDatabase('template0');
 
 /** A database of its own, migrated. */
 export async function createTestDatabase() {
