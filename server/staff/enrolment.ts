@@ -1,6 +1,6 @@
-import { sql, type SqlBool } from 'kysely';
 import { emailSchema } from '../../core/records/account';
 import type { Queries } from '../db/database';
+import { endEnrolments, startEnrolments } from '../db/enrolments';
 
 export interface EnrolmentReport {
   changed: string[];
@@ -29,34 +29,15 @@ export async function enrol(
   emails: readonly string[],
 ): Promise<EnrolmentReport> {
   const addresses = distinctAddresses(emails);
-  const rows = await db
-    .insertInto('enrolments')
-    .columns(['email'])
-    .expression(sql`select unnest(${addresses}::text[])`)
-    .onConflict(conflict =>
-      conflict
-        .column('email')
-        .doUpdateSet({ ended_at: null })
-        .where('enrolments.ended_at', 'is not', null),
-    )
-    .returning('email')
-    .execute();
-  return reportOn(addresses, rows);
+  return reportOn(addresses, await startEnrolments(db, addresses));
 }
 
-/** The row stays, since work done before `endedAt` is still accepted. */
+/** Work done before `endedAt` is still accepted. */
 export async function unenrol(
   db: Queries,
   emails: readonly string[],
   endedAt: Date = new Date(),
 ): Promise<EnrolmentReport> {
   const addresses = distinctAddresses(emails);
-  const rows = await db
-    .updateTable('enrolments')
-    .set({ ended_at: endedAt })
-    .where(sql<SqlBool>`email = any(${addresses}::text[])`)
-    .where('ended_at', 'is', null)
-    .returning('email')
-    .execute();
-  return reportOn(addresses, rows);
+  return reportOn(addresses, await endEnrolments(db, addresses, endedAt));
 }

@@ -3,9 +3,9 @@ import { defaultDurationMin } from '../../../core/examFormat';
 import { hashPaperPassword } from '../../../core/paperPassword';
 import { contentIdSchema } from '../../../core/records/fields';
 import { readText } from '../files/readText';
+import { checkRowCount } from '../files/table';
 import { StaffError } from '../findings';
-import { MAX_ROWS } from '../limits';
-import { figure, messageOf } from '../wording';
+import { messageOf } from '../wording';
 import type { Draft, Entry } from './draft';
 
 const listSchema = z.array(z.unknown()).default([]);
@@ -51,11 +51,7 @@ export function jsonDraft(content: unknown): Draft {
       'There is nothing to publish. JSON content is an object with the lists "subjects", "questions" and "simulations".',
     );
   }
-  if (longest > MAX_ROWS) {
-    throw new StaffError(
-      `A list holds ${figure(longest)} records, and the limit is ${figure(MAX_ROWS)}. Split the file.`,
-    );
-  }
+  checkRowCount(longest);
 
   let position = 0;
   const entries = (kind: string, records: unknown[]): Entry[] =>

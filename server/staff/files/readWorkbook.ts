@@ -1,0 +1,97 @@
+import { Workbook, type Worksheet } from 'exceljs';
+import { unzipSync } from 'fflate';
+import { StaffError } from '../findings';
+import { MAX_FILE_MB, MAX_UNPACKED_WORKBOOK_MB, MEGABYTE } from '../limits';
+import { readCell } from './cellText';
+import { readBytes } from './readBytes';
+import { checkRowCount, tidyCell, type Row, type Table } from './table';
+
+const EXCEL_ROWS = 2 ** 20;
+
+function unpackedSize(bytes: Buffer): number {
+  let size = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      size += originalSize;
+      return false;
+    },
+  });
+  return size;
+}
+
+async function openWorkbook(path: string): Promise<Workbook> {
+  try {
+    if (
+      unpackedSize(await readBytes(path, MAX_FILE_MB)) >
+      MAX_UNPACKED_WORKBOOK_MB * MEGABYTE
+    ) {
+      throw new StaffError(
+        `${path} unpacks to more than the limit of ${MAX_UNPACKED_WORKBOOK_MB} MB. Split it into smaller ones.`,
+      );
+    }
+    const workbook = new Workbook();
+    // A drop-down list on a whole column would be copied to a million cells.
+    return await workbook.xlsx.readFile(path, {
+      ignoreNodes: ['dataValidations'],
+    });
+  } catch (error) {
+    if (error instanceof StaffError) throw error;
+    throw new StaffError(
+      `${path} cannot be opened: it is damaged, has a password, or is not a workbook. Open it in Excel and save it again as .xlsx.`,
+    );
+  }
+}
+
+function rowsOf(sheet: Worksheet, label: string, firstPosition: number): Row[] {
+  const rowsWithPicture = new Set(
+    sheet.getImages().map(image => image.range.tl.nativeRow + 1),
+  );
+  const rows: Row[] = [];
+  sheet.eachRow((sheetRow, number) => {
+    const place = {
+      label: `${label} ${number}`,
+      position: firstPosition + number,
+    };
+    const texts: (string | undefined)[] = [];
+    const faults: Row['faults'] = [];
+    sheetRow.eachCell((cell, columnNumber) => {
+      // A cell merged down applies to each row. One merged across is a single cell.
+      if (cell.master.col !== cell.col) return;
+      const column = columnNumber - 1;
+      const reading = readCell(cell);
+      if (typeof reading === 'string') texts[column] = tidyCell(reading);
+      else faults.push({ column, text: reading.fault });
+    });
+    if (rowsWithPicture.has(number)) {
+      faults.push({
+        text: 'a picture is pasted here. Save it as a file, write its name under "Immagini", and take it out of the sheet.',
+      });
+    }
+    if (faults.length > 0 || texts.some(Boolean)) {
+      rows.push({
+        place,
+        cells: Array.from(texts, text => text ?? ''),
+        faults,
+      });
+    }
+  });
+  return rows;
+}
+
+/** Every sheet that is on show and holds something. */
+export async function readWorkbook(path: string): Promise<Table[]> {
+  const { worksheets } = await openWorkbook(path);
+  const sheets = worksheets.filter(
+    sheet => !/hidden/i.test(sheet.state) && sheet.actualRowCount > 0,
+  );
+  checkRowCount(sheets.reduce((sum, sheet) => sum + sheet.actualRowCount, 0));
+  return sheets.map((sheet, i) => ({
+    name: sheet.name,
+    kind: 'workbook',
+    rows: rowsOf(
+      sheet,
+      sheets.length > 1 ? `Sheet "${sheet.name}", row` : 'Row',
+      i * EXCEL_ROWS,
+    ),
+  }));
+}
