@@ -30,6 +30,7 @@ export interface Palette {
   accent: string;
   onAccent: string;
   accentSoft: string;
+  onAccentSoft: string;
   /** Gold where gold can be read, and bronze where it cannot. */
   accentText: string;
 
@@ -67,6 +68,7 @@ const light: Palette = {
   accent: brand.gold,
   onAccent: brand.black,
   accentSoft: '#FFF6CC',
+  onAccentSoft: brand.black,
   accentText: '#8A5300',
   correct: '#1B5E20',
   correctSoft: '#E4F3E5',
@@ -98,7 +100,8 @@ const dark: Palette = {
   onMain: brand.black,
   accent: brand.gold,
   onAccent: brand.black,
-  accentSoft: '#3A3410',
+  accentSoft: '#332C16',
+  onAccentSoft: brand.gold,
   accentText: brand.gold,
   correct: '#81C784',
   correctSoft: '#17301A',
@@ -107,8 +110,8 @@ const dark: Palette = {
   caution: '#FFB74D',
   cautionSoft: '#3A2A10',
   blank: '#8A8A8A',
-  halo: 'rgba(255, 215, 0, 0.2)',
-  haloOnBand: 'rgba(255, 215, 0, 0.2)',
+  halo: 'rgba(255, 255, 255, 0.14)',
+  haloOnBand: 'rgba(255, 255, 255, 0.14)',
   restingShadow: '0 2px 6px rgba(0, 0, 0, 0.3)',
   floatingShadow: '0 0 0 1px #333333, 0 4px 14px rgba(0, 0, 0, 0.7)',
 };
@@ -131,6 +134,7 @@ export type Tone =
   | 'quiet'
   | 'onMain'
   | 'onAccent'
+  | 'onAccentSoft'
   | 'accentText'
   | 'correct'
   | 'wrong'
@@ -147,7 +151,7 @@ type Ground =
 export const tints = {
   neutral: { ground: 'field', tone: 'text' },
   card: { ground: 'card', tone: 'text' },
-  soft: { ground: 'accentSoft', tone: 'text' },
+  soft: { ground: 'accentSoft', tone: 'onAccentSoft' },
   accent: { ground: 'accent', tone: 'onAccent' },
   main: { ground: 'main', tone: 'onMain' },
   correct: { ground: 'correctSoft', tone: 'correct' },

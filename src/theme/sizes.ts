@@ -1,11 +1,12 @@
 import { Dimensions, type ViewStyle } from 'react-native';
 
 const DESIGN_WIDTH = 390;
-const WIDEST_PHONE = 440;
+/** A wider screen shows more, not larger. */
+const WIDTH_CAP = 412;
 
 // The shorter side, so that turning the phone changes no size.
 const { width, height } = Dimensions.get('window');
-const widthRatio: number = Math.min(width, height, WIDEST_PHONE) / DESIGN_WIDTH;
+const widthRatio: number = Math.min(width, height, WIDTH_CAP) / DESIGN_WIDTH;
 
 /** A size of the design, following half of this phone's difference in width. */
 export function scaled(size: number): number {

@@ -29,12 +29,12 @@ const largeStyles = {
   display: face(fonts.bold, 46, 58),
   headline: face(fonts.bold, 32, 41),
   title: face(fonts.bold, 24, 31),
-  heading: face(fonts.bold, 20, 26),
   timerLarge: tabular(44, 54),
 };
 
 export const textStyles = StyleSheet.create({
   ...largeStyles,
+  heading: face(fonts.bold, 20, 26),
   subheading: face(fonts.bold, 18, 24),
   button: face(fonts.bold, 16, 21),
   body: face(fonts.regular, 16, 22),

@@ -1,13 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space, TOUCH_TARGET, type Tint, type Tone } from '../../theme';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+import { scaled, space, TOUCH_TARGET, type Tint, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconDisc } from '../IconDisc';
 import { Tappable } from '../Tappable';
 import { WrapRow } from '../WrapRow';
+
+/** With less room than this for the texts, what trails goes under them. */
+const NARROWEST_TEXTS: number = scaled(110);
 
 interface ListRowProps extends ViewProps {
   title: string;
@@ -36,26 +44,31 @@ export function ListRow({
   style,
   ...frameProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const Frame = frameProps.onPress ? Tappable : View;
   const hasChevron = chevron ?? (Frame === Tappable && !trailing);
   return (
     <Frame style={[styles.row, style]} {...frameProps}>
       {icon && <IconDisc icon={icon} tone={iconTone} size={44} />}
-      <View style={styles.texts}>
-        <WrapRow justify="space-between">
-          <AppText variant="bodyStrong" tone={tone} style={styles.title}>
-            {title}
-          </AppText>
-          {badge}
-        </WrapRow>
-        {!!subtitle && (
-          <AppText variant="caption" tone="quiet">
-            {subtitle}
-          </AppText>
-        )}
-        {children}
-      </View>
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      <WrapRow style={styles.body}>
+        <View
+          style={[styles.texts, { flexBasis: NARROWEST_TEXTS * fontScale }]}
+        >
+          <WrapRow justify="space-between">
+            <AppText variant="bodyStrong" tone={tone} style={styles.title}>
+              {title}
+            </AppText>
+            {badge}
+          </WrapRow>
+          {!!subtitle && (
+            <AppText variant="caption" tone="quiet">
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      </WrapRow>
       {hasChevron && <Icon icon={ChevronRight} />}
     </Frame>
   );
@@ -68,7 +81,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.gap,
   },
-  texts: { flex: 1, gap: 2 },
+  body: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   title: { flexShrink: 1 },
-  trailing: { maxWidth: '50%' },
+  trailing: { maxWidth: '100%' },
 });

@@ -9,7 +9,13 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { paletteStyles, radius, readableColumn, space } from '../../theme';
+import {
+  MAX_LARGE_FONT_SCALE,
+  paletteStyles,
+  radius,
+  readableColumn,
+  space,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
@@ -82,7 +88,12 @@ export function Sheet({
           ]}
         >
           <View style={styles.header}>
-            <AppText header variant="heading" style={styles.fill}>
+            <AppText
+              header
+              variant="heading"
+              maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
+              style={styles.fill}
+            >
               {title}
             </AppText>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />

@@ -112,7 +112,7 @@ const useStyles = paletteStyles(palette => ({
   actions: { flexDirection: 'row', alignItems: 'center' },
   side: { flex: 1, flexDirection: 'row', minWidth: TOUCH_TARGET },
   end: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginHorizontal: space.xs },
   largeTitle: { flex: 1 },
   below: {
     ...readableColumn,
