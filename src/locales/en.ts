@@ -12,6 +12,7 @@ import search from './en/search.json';
 import simulations from './en/simulations.json';
 import sitting from './en/sitting.json';
 import start from './en/start.json';
+import sync from './en/sync.json';
 
 export const en = {
   auth,
@@ -28,4 +29,5 @@ export const en = {
   simulations,
   sitting,
   start,
+  sync,
 };

@@ -12,6 +12,7 @@ import search from './it/search.json';
 import simulations from './it/simulations.json';
 import sitting from './it/sitting.json';
 import start from './it/start.json';
+import sync from './it/sync.json';
 
 export const it = {
   auth,
@@ -28,4 +29,5 @@ export const it = {
   simulations,
   sitting,
   start,
+  sync,
 };

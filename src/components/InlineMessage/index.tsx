@@ -5,12 +5,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { MessageTone } from '../../store/notice';
 import { space, tints } from '../../theme';
 import { useAnnouncement } from '../../utils/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-
-export type MessageTone = 'neutral' | 'correct' | 'wrong' | 'caution';
 
 export const MESSAGE_ICONS: Record<MessageTone, LucideIcon> = {
   neutral: Info,

@@ -18,9 +18,7 @@ import { useAnnouncement } from '../../utils/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { MESSAGE_ICONS } from '../InlineMessage';
-import { useNotice, type Notice } from './showNotice';
-
-export { showNotice } from './showNotice';
+import { useNotice, type Notice } from '../../store/notice';
 
 const SHORTEST_MS = 4000;
 const READING_MS_PER_CHARACTER = 80;

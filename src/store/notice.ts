@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import type { MessageTone } from '../InlineMessage';
+
+export type MessageTone = 'neutral' | 'correct' | 'wrong' | 'caution';
 
 export interface Notice {
   text: string;

@@ -1,0 +1,94 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+  type PartialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useAccount } from '../hooks/useAccount';
+import { SimulationStartScreen } from '../screens/exam/SimulationStartScreen';
+import { SittingScreen } from '../screens/exam/SittingScreen';
+import { SummaryScreen } from '../screens/exam/SummaryScreen';
+import { GoalEditorScreen } from '../screens/goals/GoalEditorScreen';
+import { GoalsScreen } from '../screens/goals/GoalsScreen';
+import { FavoritesScreen } from '../screens/practice/FavoritesScreen';
+import { MistakesScreen } from '../screens/practice/MistakesScreen';
+import { NeedsAttentionScreen } from '../screens/practice/NeedsAttentionScreen';
+import { ConfirmEmailScreen } from '../screens/profile/ConfirmEmailScreen';
+import { ResultScreen } from '../screens/progress/ResultScreen';
+import { SubjectScreen } from '../screens/progress/SubjectScreen';
+import { AttemptReviewScreen } from '../screens/review/AttemptReviewScreen';
+import { QuestionDetailScreen } from '../screens/search/QuestionDetailScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import type { Account } from '../store/account';
+import { useNavigationColors } from '../theme/navigationColors';
+import { HomeTabs } from './HomeTabs';
+import type { SignedInRoutes } from './routes';
+import { showResult } from './showResult';
+
+const Stack = createNativeStackNavigator<SignedInRoutes>();
+
+function overTabs(
+  name: 'Sitting' | 'Result',
+  attemptId: string,
+): PartialState<NavigationState> {
+  return { routes: [{ name: 'Tabs' }, { name, params: { attemptId } }] };
+}
+
+/** Reopening the app returns to the exam, or to its Result if time has run out. */
+function openingState({
+  attempts,
+  sittings,
+}: Account): PartialState<NavigationState> | undefined {
+  const { attemptId: expiredId } = sittings.expired.getState();
+  if (expiredId) return overTabs('Result', expiredId);
+  const exam = attempts.store
+    .getState()
+    .running.find(attempt => attempt.kind === 'simulation');
+  return exam && overTabs('Sitting', exam.id);
+}
+
+export function SignedInStack(): ReactElement {
+  const account = useAccount();
+  const navigator = useNavigationContainerRef<SignedInRoutes>();
+  const [initialState] = useState(() => openingState(account));
+
+  useEffect(
+    () =>
+      account.sittings.expired.subscribe(({ attemptId }) => {
+        if (attemptId) showResult(navigator, attemptId);
+      }),
+    [account, navigator],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      initialState={initialState}
+      theme={useNavigationColors()}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={HomeTabs} />
+        <Stack.Screen
+          name="SimulationStart"
+          component={SimulationStartScreen}
+        />
+        <Stack.Screen name="Sitting" component={SittingScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Subject" component={SubjectScreen} />
+        <Stack.Screen name="AttemptReview" component={AttemptReviewScreen} />
+        <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
+        <Stack.Screen name="Mistakes" component={MistakesScreen} />
+        <Stack.Screen name="Favorites" component={FavoritesScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
+        <Stack.Screen name="Goals" component={GoalsScreen} />
+        <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+        <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

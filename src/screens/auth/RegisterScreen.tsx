@@ -1,0 +1,3 @@
+export function RegisterScreen(): null {
+  return null;
+}

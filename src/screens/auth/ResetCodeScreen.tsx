@@ -1,0 +1,3 @@
+export function ResetCodeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResetRequestScreen(): null {
+  return null;
+}

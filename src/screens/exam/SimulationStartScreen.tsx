@@ -1,0 +1,3 @@
+export function SimulationStartScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SittingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SummaryScreen(): null {
+  return null;
+}

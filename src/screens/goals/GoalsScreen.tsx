@@ -1,0 +1,3 @@
+export function GoalsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SimulationsScreen(): null {
+  return null;
+}

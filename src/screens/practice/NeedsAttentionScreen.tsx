@@ -1,0 +1,3 @@
+export function NeedsAttentionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PracticeBuilderScreen(): null {
+  return null;
+}

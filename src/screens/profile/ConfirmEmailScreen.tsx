@@ -1,0 +1,3 @@
+export function ConfirmEmailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResultScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttemptReviewScreen(): null {
+  return null;
+}

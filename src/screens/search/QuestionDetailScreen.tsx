@@ -1,0 +1,3 @@
+export function QuestionDetailScreen(): null {
+  return null;
+}
