@@ -1,3 +1,4 @@
+import { FULL_PAPER_QUESTIONS } from './examFormat';
 import type { Answer, Attempt, Outcome } from './records/attempt';
 
 export type Tally = Record<Outcome, number>;
@@ -51,4 +52,14 @@ export function accuracyPercent(tally: Tally): number {
 export function scoreText(score: number): string {
   const text = score.toFixed(2);
   return text === '-0.00' ? '0.00' : text;
+}
+
+/** `95.00` on a full paper, and with its total on any other: `4.00 / 5`. */
+export function attemptScoreText({
+  score,
+  questionIds,
+}: Pick<Attempt, 'score' | 'questionIds'>): string {
+  return questionIds.length === FULL_PAPER_QUESTIONS
+    ? scoreText(score)
+    : `${scoreText(score)} / ${questionIds.length}`;
 }
