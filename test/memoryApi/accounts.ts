@@ -112,12 +112,12 @@ export function eraseData(context: UserContext): UserProfile {
 }
 
 export function erase(context: UserContext, typed: string): void {
-  const { email } = context.account;
+  const { email, emailConfirmedAt } = context.account;
   const password = checked(typedPasswordSchema, typed);
   if (!tryCredentials(context, { email, password })) {
     throw new Refusal('wrong_password', 'Wrong password');
   }
   sessions.closeAll(context, email);
   context.state.accounts.delete(email);
-  context.state.enrolments.delete(email);
+  if (emailConfirmedAt !== null) context.state.enrolments.delete(email);
 }

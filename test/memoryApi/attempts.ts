@@ -59,8 +59,7 @@ export function changes(
   since: number,
   limit: number,
 ): (Attempt | Removal)[] {
-  const removals = since > 0 ? account.attemptRemovals.values() : [];
-  return [...attemptsOf(account), ...removals]
+  return [...attemptsOf(account), ...account.attemptRemovals.values()]
     .filter(({ revision }) => revision > since)
     .sort((a, b) => a.revision - b.revision)
     .slice(0, limit);

@@ -46,7 +46,7 @@ export interface Api {
   getPaper(simulationId: string): Promise<Paper>;
 
   putAttempt(attempt: AttemptUpload): Promise<Attempt>;
-  /** Up to `limit` of the changes after a revision, in revision order. */
+  /** Up to `limit` of the changes after a revision, in revision order; removals too, even from 0. */
   listAttemptChanges(
     since: number,
     limit: number,
