@@ -1,0 +1,194 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Strikethrough from 'lucide-react-native/icons/strikethrough';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OPTION_LETTERS } from '../../../core/records/content';
+import {
+  CONTROL_HEIGHT,
+  MAX_LARGE_FONT_SCALE,
+  paletteStyles,
+  radius,
+  scaled,
+  space,
+  TOUCH_TARGET,
+  type Tone,
+} from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Tappable } from '../Tappable';
+
+/** `correct` and `wrong` are the answer given; `key` is the right one, not given. */
+export type OptionState =
+  'open' | 'struck' | 'chosen' | 'correct' | 'wrong' | 'key';
+
+interface Verdict {
+  icon: LucideIcon;
+  tone: Tone;
+  note: 'yourAnswer' | 'rightAnswer' | 'yourRightAnswer';
+  given: boolean;
+}
+
+const VERDICTS: Partial<Record<OptionState, Verdict>> = {
+  chosen: { icon: Check, tone: 'text', note: 'yourAnswer', given: true },
+  correct: {
+    icon: Check,
+    tone: 'correct',
+    note: 'yourRightAnswer',
+    given: true,
+  },
+  wrong: { icon: X, tone: 'wrong', note: 'yourAnswer', given: true },
+  key: { icon: Check, tone: 'correct', note: 'rightAnswer', given: false },
+};
+
+const BORDER = 2;
+
+interface OptionRowProps {
+  option: number;
+  text: string;
+  state: OptionState;
+  /** The answer can no longer change. */
+  final: boolean;
+  onAnswer?: (option: number) => void;
+  onStrike?: (option: number) => void;
+}
+
+export const OptionRow = memo(function OptionRow({
+  option,
+  text,
+  state,
+  final,
+  onAnswer,
+  onStrike,
+}: OptionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const letter = OPTION_LETTERS[option];
+  const verdict = VERDICTS[state];
+  const note = final && verdict && t(`question.${verdict.note}`);
+  const chosen = state === 'chosen';
+  const struck = state === 'struck';
+  const strike =
+    onStrike && !final && !chosen ? () => onStrike(option) : undefined;
+  const textTone: Tone = struck ? 'quiet' : 'text';
+
+  const content = (
+    <>
+      <View style={[styles.disc, chosen && styles.chosenDisc]}>
+        <AppText
+          variant="captionStrong"
+          tone={chosen ? 'onMain' : textTone}
+          maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
+        >
+          {letter}
+        </AppText>
+      </View>
+      <View style={styles.texts}>
+        {/* Never bold: a new line break would move the rows under the thumb. */}
+        <AppText
+          variant="reading"
+          tone={textTone}
+          style={struck && styles.struckText}
+        >
+          {text}
+        </AppText>
+        {!!note && (
+          <AppText variant="caption" tone={verdict.tone}>
+            {note}
+          </AppText>
+        )}
+      </View>
+      {verdict && (
+        <View style={styles.margin}>
+          <Icon icon={verdict.icon} tone={verdict.tone} />
+        </View>
+      )}
+    </>
+  );
+
+  if (!onAnswer) {
+    return (
+      <View accessible style={[styles.row, styles[state]]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <View>
+      <Tappable
+        role="radio"
+        aria-label={[letter, text, note].filter(Boolean).join('. ')}
+        aria-checked={verdict?.given ?? false}
+        disabled={final}
+        onPress={() => onAnswer(option)}
+        onLongPress={strike}
+        style={[styles.row, styles[state]]}
+      >
+        {content}
+      </Tappable>
+      {strike && (
+        <IconButton
+          role="checkbox"
+          aria-checked={struck}
+          label={t('question.strike', { letter })}
+          icon={struck ? Undo2 : Strikethrough}
+          size={16}
+          tone="quiet"
+          onPress={strike}
+          style={styles.margin}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = paletteStyles(palette => {
+  const right = {
+    borderColor: palette.correct,
+    backgroundColor: palette.correctSoft,
+  };
+  return {
+    row: {
+      minHeight: CONTROL_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: scaled(10),
+      paddingVertical: space.sm,
+      paddingLeft: space.gap,
+      paddingRight: TOUCH_TARGET - BORDER,
+      borderWidth: BORDER,
+      borderRadius: radius.control,
+    },
+    open: { borderColor: palette.divider, backgroundColor: palette.card },
+    struck: { borderColor: palette.divider },
+    chosen: { borderColor: palette.main, backgroundColor: palette.accentSoft },
+    correct: right,
+    key: right,
+    wrong: { borderColor: palette.wrong, backgroundColor: palette.wrongSoft },
+    disc: {
+      minWidth: scaled(29),
+      minHeight: scaled(29),
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderRadius: radius.pill,
+      borderColor: palette.edge,
+    },
+    chosenDisc: { borderColor: palette.main, backgroundColor: palette.main },
+    texts: { flex: 1 },
+    struckText: { textDecorationLine: 'line-through' },
+    margin: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      width: TOUCH_TARGET,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  };
+});

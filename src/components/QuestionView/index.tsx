@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Answer } from '../../../core/records/attempt';
+import type { Question } from '../../../core/records/content';
+import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
+import { space } from '../../theme';
+import { AppText } from '../AppText';
+import { Commentary, SealedNote } from './Commentary';
+import { AnswerOptions, ReviewedOptions } from './Options';
+import { QuestionImages } from './QuestionImages';
+
+interface QuestionViewProps {
+  question: Question;
+  answer: Answer;
+  /** Without it, the question is being reviewed. Keep both handlers stable. */
+  onAnswer?: (option: number) => void;
+  onStrike?: (option: number) => void;
+  /** The options struck out, one bit each. */
+  struck?: number;
+  /** Shows the key and the commentary, unless the question is in a running simulation. */
+  revealed?: boolean;
+}
+
+export const QuestionView = memo(function QuestionView({
+  question,
+  answer,
+  onAnswer,
+  onStrike,
+  struck = 0,
+  revealed = !onAnswer,
+}: QuestionViewProps): ReactElement {
+  const sealed = useSealedQuestionIds().has(question.id);
+  const keyShown = revealed && !sealed;
+  const options = { question, answer, keyShown };
+  return (
+    <View style={styles.question}>
+      <AppText variant="reading">{question.stem}</AppText>
+      {question.images.length > 0 && (
+        <QuestionImages key={question.id} urls={question.images} />
+      )}
+      {onAnswer ? (
+        <AnswerOptions
+          {...options}
+          struck={struck}
+          final={revealed}
+          onAnswer={onAnswer}
+          onStrike={onStrike}
+        />
+      ) : (
+        <ReviewedOptions {...options} />
+      )}
+      {revealed && sealed && <SealedNote />}
+      {keyShown && question.commentary.trim() !== '' && (
+        <Commentary text={question.commentary} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  question: { gap: space.gap },
+});
