@@ -1,9 +1,9 @@
-import { useStore } from 'zustand';
 import { useAccount } from './useAccount';
+import { useStoreOnShow } from './useStoreOnShow';
 
 /** Redraws its component every second, so call it from the smallest one. */
 export function useElapsedSec(attemptId: string): number {
-  return useStore(
+  return useStoreOnShow(
     useAccount().stopwatch.seconds,
     seconds => seconds[attemptId] ?? 0,
   );

@@ -39,6 +39,8 @@ export interface Sittings {
   toggleStrike(attemptId: string, position: number, option: number): void;
   goTo(attemptId: string, position: number): void;
   submit(attemptId: string): void;
+  /** Drops a running practice, which the server has never seen. */
+  discard(attemptId: string): void;
   stop(): void;
 }
 
@@ -162,6 +164,7 @@ export function startSittings({
         saveAndSend(onScreen.attemptId, attempt => attempt);
     }),
   ];
+  running().forEach(stopwatch.read);
   tick();
 
   return {
@@ -216,6 +219,10 @@ export function startSittings({
           keys,
         ),
       ),
+    discard(attemptId) {
+      if (running().some(({ id }) => id === attemptId))
+        attempts.apply([[attemptId, null]]);
+    },
     stop() {
       turnTo(null);
       stopWatching.forEach(cancel => cancel());
