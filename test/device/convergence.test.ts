@@ -170,13 +170,16 @@ async function play(steps) {
     await pass(step.thenMs);
   }
 
-  // The network recovers, and nobody touches anything but to finish open practices.
-  phones.forEach(phone => phone.network.heal());
+  // Open practices, and a second exam, reach the server only once they end.
+  const firstExamId = [...model.live][0];
   for (const phone of phones) {
     phone.attempts
-      .filter(({ kind }) => kind === 'practice')
+      .filter(({ id, kind }) => kind === 'practice' || id !== firstExamId)
       .forEach(({ id }) => phone.account.sittings.submit(id));
+    model.noteEnds(phone);
   }
+  // The network recovers, and nobody touches anything.
+  phones.forEach(phone => phone.network.heal());
   for (let round = 0; round < 3; round++) {
     await school.clock.jump(2 * MINUTE);
     await pass(0);
