@@ -5,8 +5,9 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAccount } from '../hooks/useAccount';
+import { useTimeWarnings } from '../hooks/useTimeWarnings';
 import { SimulationStartScreen } from '../screens/exam/SimulationStartScreen';
 import { SittingScreen } from '../screens/exam/SittingScreen';
 import { SummaryScreen } from '../screens/exam/SummaryScreen';
@@ -25,7 +26,7 @@ import type { Account } from '../store/account';
 import { useNavigationColors } from '../theme/navigationColors';
 import { HomeTabs } from './HomeTabs';
 import type { SignedInRoutes } from './routes';
-import { showResult } from './showResult';
+import { useSittingExit } from './useSittingExit';
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
@@ -53,14 +54,8 @@ export function SignedInStack(): ReactElement {
   const account = useAccount();
   const navigator = useNavigationContainerRef<SignedInRoutes>();
   const [initialState] = useState(() => openingState(account));
-
-  useEffect(
-    () =>
-      account.sittings.expired.subscribe(({ attemptId }) => {
-        if (attemptId) showResult(navigator, attemptId);
-      }),
-    [account, navigator],
-  );
+  useSittingExit(navigator);
+  useTimeWarnings();
 
   return (
     <NavigationContainer

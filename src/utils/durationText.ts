@@ -47,3 +47,10 @@ export function spokenDurationText(totalSec: number): string {
         minutes: say('minutes'),
       });
 }
+
+/** For a running timer's name, which a screen reader repeats whenever it changes. */
+export function spokenMinutesText(totalSec: number): string {
+  return totalSec < 60
+    ? i18n.t('common.duration.underAMinute')
+    : spokenDurationText(totalSec);
+}

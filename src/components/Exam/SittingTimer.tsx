@@ -13,7 +13,7 @@ import {
   scaled,
   space,
 } from '../../theme';
-import { clockText, spokenDurationText } from '../../utils/durationText';
+import { clockText, spokenMinutesText } from '../../utils/durationText';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -36,9 +36,7 @@ export function SittingTimer({
   const leftSec = secondsLeft(attempt, elapsedSec);
   const shownSec = attempt.kind === 'simulation' ? leftSec : elapsedSec;
   const isEnding = leftSec <= FINAL_STRETCH_SEC;
-  // A screen reader repeats a focused name whenever it changes, so this has no seconds.
-  const time =
-    shownSec < 60 ? t('sitting.underAMinute') : spokenDurationText(shownSec);
+  const time = spokenMinutesText(shownSec);
   return (
     <View
       accessible

@@ -19,6 +19,7 @@ import {
   space,
 } from '../../theme';
 import { AppText } from '../AppText';
+import { Dismissible } from '../Dismissible';
 import { IconButton } from '../IconButton';
 import { TopBar } from '../TopBar';
 import { useZoom } from './useZoom';
@@ -79,6 +80,7 @@ export function ImageViewer({
       onModalHide={onClosed}
       style={styles.modal}
     >
+      <Dismissible onDismiss={close} />
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <StatusBar barStyle="light-content" />

@@ -17,6 +17,7 @@ import {
   space,
 } from '../../theme';
 import { AppText } from '../AppText';
+import { Dismissible } from '../Dismissible';
 import { IconButton } from '../IconButton';
 
 const SLIDE_MS = 220;
@@ -69,6 +70,7 @@ export function Sheet({
       deviceHeight={frame.height}
       style={styles.modal}
     >
+      <Dismissible onDismiss={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

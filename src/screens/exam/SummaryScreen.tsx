@@ -1,3 +1,109 @@
-export function SummaryScreen(): null {
-  return null;
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { nextPosition, sheetCounts } from '../../../core/sitting/overview';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Chip } from '../../components/Chip';
+import { PaceHint } from '../../components/Exam/PaceHint';
+import { SheetGrid } from '../../components/Exam/SheetGrid';
+import { SheetLegend } from '../../components/Exam/SheetLegend';
+import { SittingPage } from '../../components/Exam/SittingPage';
+import { SittingTimer } from '../../components/Exam/SittingTimer';
+import { SubmitSheet } from '../../components/Exam/SubmitSheet';
+import { TopBar } from '../../components/TopBar';
+import { WrapRow } from '../../components/WrapRow';
+import { useAccount } from '../../hooks/useAccount';
+import { useAttention } from '../../hooks/useAttention';
+import { useSitting } from '../../hooks/useSitting';
+import type { SignedInScreenProps } from '../../navigation/routes';
+import { scaled, space } from '../../theme';
+
+const JUMPS = ['blank', 'marked'] as const;
+
+export function SummaryScreen({
+  route,
+  navigation,
+}: SignedInScreenProps<'Summary'>): ReactElement | null {
+  const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
+  const { attemptId } = route.params;
+  const { sittings } = useAccount();
+  const attempt = useSitting(attemptId);
+  const [confirming, setConfirming] = useState(false);
+  useAttention({ attemptId, onQuestion: false });
+
+  // Unlike going back, a second tap on this cannot go on to leave the sitting.
+  const carryOn = useCallback(
+    () => navigation.popTo('Sitting', { attemptId }),
+    [navigation, attemptId],
+  );
+  const open = useCallback(
+    (position: number) => {
+      sittings.goTo(attemptId, position);
+      carryOn();
+    },
+    [sittings, attemptId, carryOn],
+  );
+
+  if (!attempt) return null;
+  const counts = sheetCounts(attempt);
+  return (
+    <>
+      <SittingPage
+        topBar={
+          <TopBar
+            variant="band"
+            title={t('summary.title')}
+            onBack={carryOn}
+            actions={
+              <View style={styles.timer}>
+                <SittingTimer compact attempt={attempt} />
+              </View>
+            }
+          />
+        }
+        footer={
+          <ButtonRow>
+            <Button label={t('carryOn')} variant="outline" onPress={carryOn} />
+            <Button
+              label={t(`${attempt.kind}.submit`)}
+              onPress={() => setConfirming(true)}
+            />
+          </ButtonRow>
+        }
+      >
+        <View style={styles.overview}>
+          <SheetLegend counts={counts} />
+          {attempt.kind === 'simulation' && counts.blank > 0 && (
+            <PaceHint attempt={attempt} blank={counts.blank} />
+          )}
+        </View>
+        <WrapRow>
+          {JUMPS.map(wanted => {
+            const position = nextPosition(attempt, wanted);
+            return (
+              position !== undefined && (
+                <Chip
+                  key={wanted}
+                  label={t(`summary.jump.${wanted}`)}
+                  onPress={() => open(position)}
+                />
+              )
+            );
+          })}
+        </WrapRow>
+        <SheetGrid attempt={attempt} onOpen={open} />
+      </SittingPage>
+      <SubmitSheet
+        attempt={attempt}
+        visible={confirming}
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  timer: { marginRight: scaled(10) },
+  overview: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.xs },
+});

@@ -1,0 +1,87 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Attempt } from '../../../core/records/attempt';
+import { useAccount } from '../../hooks/useAccount';
+import { space } from '../../theme';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { IconButton } from '../IconButton';
+import { SubmitSheet } from './SubmitSheet';
+
+/** From this text size two worded buttons would stack, and crowd out the question. */
+const CROWDED_FONT_SCALE = 1.25;
+
+interface QuestionPagerProps {
+  attempt: Attempt;
+  onSummary: () => void;
+}
+
+/** Previous and Next. On the last question, Next gives way to the end of the sitting. */
+export function QuestionPager({
+  attempt,
+  onSummary,
+}: QuestionPagerProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
+  const { sittings } = useAccount();
+  const { fontScale } = useWindowDimensions();
+  const [finishing, setFinishing] = useState(false);
+  const { id, position } = attempt;
+
+  const previous = {
+    label: t('previous'),
+    icon: ChevronLeft,
+    disabled: position === 0,
+    onPress: (): void => sittings.goTo(id, position - 1),
+  };
+  const onward =
+    position < attempt.questionIds.length - 1 ? (
+      <Button
+        label={t('next')}
+        trailingIcon={ChevronRight}
+        onPress={() => sittings.goTo(id, position + 1)}
+      />
+    ) : attempt.kind === 'simulation' ? (
+      <Button
+        label={t('summary.title')}
+        variant="accent"
+        icon={LayoutGrid}
+        onPress={onSummary}
+      />
+    ) : (
+      <>
+        <Button
+          label={t('practice.submit')}
+          variant="accent"
+          icon={Check}
+          onPress={() => setFinishing(true)}
+        />
+        <SubmitSheet
+          attempt={attempt}
+          visible={finishing}
+          onClose={() => setFinishing(false)}
+        />
+      </>
+    );
+
+  return fontScale < CROWDED_FONT_SCALE ? (
+    <ButtonRow>
+      <Button variant="outline" {...previous} />
+      {onward}
+    </ButtonRow>
+  ) : (
+    <View style={styles.row}>
+      <IconButton disc="neutral" {...previous} />
+      <View style={styles.onward}>{onward}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  onward: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import {
+  CommonActions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAccount } from '../hooks/useAccount';
+import { useRuntime } from '../hooks/useRuntime';
+import { i18n } from '../i18n';
+import { closeModals } from '../store/modals';
+import { showNotice, useNotice } from '../store/notice';
+import type { SignedInRoutes } from './routes';
+
+type Navigator = NavigationContainerRef<SignedInRoutes>;
+
+function openSittingId(navigator: Navigator): string | undefined {
+  if (!navigator.isReady()) return undefined;
+  const params = navigator
+    .getRootState()
+    ?.routes.find(route => route.name === 'Sitting')?.params;
+  return params && 'attemptId' in params ? String(params.attemptId) : undefined;
+}
+
+/** Leaves only the tabs under the Result, so that Back never re-enters the exam. */
+function resetToTabs(navigator: Navigator, resultId?: string): void {
+  const state = navigator.getRootState();
+  const tabs = state?.routes[0];
+  if (!tabs) return;
+  const result = {
+    key: `Result-${resultId}`,
+    name: 'Result',
+    params: { attemptId: resultId },
+  };
+  const routes = resultId ? [tabs, result] : [tabs];
+  navigator.dispatch({
+    ...CommonActions.reset({ ...state, index: routes.length - 1, routes }),
+    target: state.key,
+  });
+}
+
+/** Shows the Result when the open sitting ends, or a simulation runs out behind any screen. */
+export function useSittingExit(navigator: Navigator): void {
+  const { attempts, sittings } = useAccount();
+  const { clock } = useRuntime().services;
+
+  useEffect(() => {
+    let leftId: string | undefined;
+
+    async function leave(attemptId: string): Promise<void> {
+      if (attemptId === leftId) return;
+      leftId = attemptId;
+      await closeModals(clock);
+      if (!navigator.isReady()) return;
+      const ended = attempts.find(attemptId);
+      resetToTabs(navigator, ended?.id);
+      // A warning of the minutes left would now be false.
+      if (ended) useNotice.setState({ notice: null });
+      else showNotice(i18n.t('sitting.deletedElsewhere'), 'caution');
+    }
+
+    const stops = [
+      sittings.expired.subscribe(({ attemptId }) => {
+        if (attemptId) void leave(attemptId);
+      }),
+      attempts.store.subscribe(({ running }) => {
+        const openId = openSittingId(navigator);
+        if (openId && !running.some(({ id }) => id === openId))
+          void leave(openId);
+      }),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [attempts, sittings, clock, navigator]);
+}
