@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyInstance,
@@ -76,14 +75,6 @@ export async function buildServer({
   speakJson(app);
   shedLoad(app, db);
   sweepHourly(app, context);
-  await app.register(helmet, {
-    // Nothing here is a page, and the default policy is 250 bytes on every save.
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: "'none'" },
-    },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },

@@ -23,11 +23,11 @@ export interface CallerRow {
 
 export const CALLER_COLUMNS = `
   users.uid, email_confirmed_at, data_epoch, data_erased_at,
-  enrolments.email is not null as has_enrolment, ended_at,
+  enrolments.address_hash is not null as has_enrolment, ended_at,
   (select revision from content_state) as content_revision`;
 export const CALLER_TABLES = `
   sessions join users on users.uid = sessions.uid
-  left join enrolments on enrolments.email = users.email`;
+  left join enrolments on enrolments.address_hash = address_hash(users.email)`;
 
 const selectCaller = preparedStatement<[sessionId: string], CallerRow>(
   'caller',

@@ -1,3 +1,4 @@
+import { Decoder, Encoder } from '@msgpack/msgpack';
 import type { Selectable } from 'kysely';
 import type { Attempt } from '../../core/records/attempt';
 import type { Tables } from './tables';
@@ -33,13 +34,16 @@ type Sheet = Omit<
   | 'revision'
 >;
 
+const encoder = new Encoder();
+const decoder = new Decoder();
+
 export function attemptFromRow(row: AttemptRow, papers: Papers): Attempt {
   const questionIds =
     row.simulation_id === null
       ? row.question_ids
       : papers.get(row.simulation_id)?.questionIds;
   if (!questionIds) throw new Error(`Attempt ${row.id} has no paper`);
-  const sheet: Sheet = JSON.parse(row.sheet);
+  const sheet = decoder.decode(row.sheet) as Sheet;
   return {
     id: row.id,
     uid: row.uid,
@@ -54,7 +58,7 @@ export function attemptFromRow(row: AttemptRow, papers: Papers): Attempt {
 }
 
 export function attemptToRow(attempt: Attempt): AttemptRow {
-  // Spelled out, so that equal sheets are equal text.
+  // Spelled out, so that equal sheets are equal bytes.
   const sheet: Sheet = {
     startedAt: attempt.startedAt,
     submittedAt: attempt.submittedAt,
@@ -79,6 +83,6 @@ export function attemptToRow(attempt: Attempt): AttemptRow {
     state: attempt.state,
     score: attempt.score,
     revision: attempt.revision,
-    sheet: JSON.stringify(sheet),
+    sheet: encoder.encode(sheet),
   };
 }

@@ -45,7 +45,7 @@ export interface Tables {
     published_at: Date;
   };
   images: { hash: string; content_type: string; bytes: Buffer };
-  enrolments: { email: string; ended_at: Date | null };
+  enrolments: { address_hash: Buffer; ended_at: Date | null };
 
   users: {
     uid: Generated<string>;
@@ -93,8 +93,8 @@ export interface Tables {
     score: number;
     revision: number;
     received_at: Date;
-    /** The rest of the attempt, as JSON that SQL never looks into. */
-    sheet: string;
+    /** The rest of the attempt, in MessagePack: under half the size of JSON. */
+    sheet: Uint8Array;
   };
   deleted_attempts: { uid: string; id: string; revision: number };
   favorites: { uid: string; question_id: string; added_at: Date };

@@ -7,6 +7,12 @@ import { z } from 'zod';
 export const doneSchema = z.object({ ok: z.literal(true) });
 export const DONE: z.infer<typeof doneSchema> = { ok: true };
 
+const NOT_A_PAGE: Record<string, string> = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
 export function speakJson(app: FastifyInstance): void {
   app.setValidatorCompiler(validatorCompiler);
   // Reply schemas type the handlers and document the API. Running them would parse each save twice.
@@ -16,7 +22,7 @@ export function speakJson(app: FastifyInstance): void {
     if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
       delete headers['content-type'];
     }
-    reply.header('cache-control', 'no-store');
+    reply.headers(NOT_A_PAGE);
     done();
   });
 }

@@ -12,6 +12,7 @@ import { readProfile } from '../accounts/profile';
 import { tooManyTries } from '../accounts/tryLimits';
 import { userWithCredentials } from '../accounts/users';
 import type { Routes } from '../context';
+import { forgetEnrolment } from '../db/enrolments';
 import { DONE, doneSchema } from '../http/json';
 import { answers } from '../http/openApi';
 import { eraseData } from '../work/eraseData';
@@ -115,8 +116,7 @@ export const accountRoutes: Routes = async (app, context) => {
       await db.transaction().execute(async trx => {
         await trx.deleteFrom('users').where('uid', '=', user.uid).execute();
         // Anyone can register an address. Only its owner may take its enrolment away.
-        if (user.email_confirmed_at === null) return;
-        await trx.deleteFrom('enrolments').where('email', '=', email).execute();
+        if (user.email_confirmed_at) await forgetEnrolment(trx, email);
       });
       return DONE;
     },

@@ -29,7 +29,7 @@ export const saveRoute: Routes = async (app, context) => {
       compress: false,
       schema: {
         summary: 'Stores an attempt, or merges it with the stored copy',
-        body: attemptUploadSchema,
+        body: z.compile(attemptUploadSchema, { strict: true }),
         response: answers(attemptSchema),
       },
     },

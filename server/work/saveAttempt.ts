@@ -46,7 +46,7 @@ const swapAttempt = preparedStatement<
     questionIds: string[] | null,
     state: Attempt['state'],
     score: number,
-    sheet: string,
+    sheet: Uint8Array,
   ],
   { revision: number }
 >(
@@ -126,7 +126,7 @@ async function mergeIntoStored(
   );
   const row = attemptToRow(merged);
   if (
-    row.sheet === stored.sheet &&
+    Buffer.compare(row.sheet, stored.sheet) === 0 &&
     row.state === stored.state &&
     row.question_ids?.join() === stored.question_ids?.join()
   ) {

@@ -58,8 +58,12 @@ create table images (
 );
 alter table images alter bytes set storage external;
 
+-- Kept under a hash, so that the database names nobody who has no account.
+create function address_hash(email text) returns bytea language sql stable
+  as $$ select sha256(convert_to(email, 'UTF8')) $$;
+
 create table enrolments (
-  email text primary key check (email !~ '[[:upper:][:space:]]'),
+  address_hash bytea primary key,
   ended_at timestamptz
 );
 `;

@@ -33,7 +33,7 @@ create trigger keep_released_paper before update on simulations for each row
 create type attempt_state as enum ('in_progress', 'submitted', 'expired_submitted');
 
 -- A sheet is rewritten after every answer, so it stays in its row, uncompressed,
--- and no index covers a column that a save changes.
+-- its page has room for the next version, and no index covers a column that changes.
 create table attempts (
   uid uuid not null references users on delete cascade,
   id text collate "C" not null,
@@ -43,11 +43,11 @@ create table attempts (
   score double precision not null,
   revision integer not null,
   received_at timestamptz not null,
-  sheet text not null,
+  sheet bytea not null,
   primary key (uid, id),
   foreign key (uid, simulation_id) references paper_unlocks deferrable initially deferred,
   check ((simulation_id is null) <> (question_ids is null))
-) with (toast_tuple_target = 8160, autovacuum_vacuum_scale_factor = 0.05);
+) with (fillfactor = 50, toast_tuple_target = 8160, autovacuum_vacuum_scale_factor = 0.05);
 create index on attempts (simulation_id);
 
 create table deleted_attempts (
