@@ -1,3 +1,130 @@
-export function ReviewScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Search from 'lucide-react-native/icons/search';
+import Star from 'lucide-react-native/icons/star';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FinishedAttempt } from '../../../core/records/attempt';
+import { DeleteAttemptSheet } from '../../components/DeleteAttemptSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Page } from '../../components/Page';
+import { PageList } from '../../components/PageList';
+import { AttemptCard } from '../../components/Review/AttemptCard';
+import { Segmented } from '../../components/Segmented';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { Tile, TileRow } from '../../components/Tile';
+import { TopBar } from '../../components/TopBar';
+import { useHistory } from '../../hooks/queries/useAttempts';
+import { useAttemptTitle } from '../../hooks/useAttemptTitle';
+import { useIsOnline } from '../../hooks/useRuntime';
+import type { SignedInNavigation } from '../../navigation/routes';
+
+const KINDS = ['all', 'simulation', 'practice'] as const;
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<SignedInNavigation>();
+  const online = useIsOnline();
+  const { history, status, refresh } = useHistory();
+  const titleOf = useAttemptTitle();
+  const [kind, setKind] = useState<(typeof KINDS)[number]>('all');
+  // The attempt outlives the asking, so that the sheet keeps its words as it leaves.
+  const [deletion, setDeletion] = useState<{
+    attempt: FinishedAttempt;
+    visible: boolean;
+  }>();
+  const askToDelete = useCallback(
+    (attempt: FinishedAttempt) => setDeletion({ attempt, visible: true }),
+    [],
+  );
+  const attempts = useMemo(
+    () =>
+      history
+        .filter(attempt => kind === 'all' || attempt.kind === kind)
+        .reverse(),
+    [history, kind],
+  );
+
+  const whenEmpty: Record<typeof status, ReactElement> = {
+    loading: (
+      <Skeleton>
+        <SkeletonRows />
+      </Skeleton>
+    ),
+    failed: <ErrorState offline={!online} onRetry={refresh} />,
+    ready: (
+      <EmptyState
+        illustration="clipboard"
+        title={t(`review.empty.${kind}.title`)}
+        text={t(`review.empty.${kind}.text`)}
+        action={{
+          label: t(`review.empty.${kind}.action`),
+          onPress: () =>
+            navigation.navigate('Tabs', {
+              screen: kind === 'practice' ? 'Practice' : 'Simulations',
+            }),
+        }}
+      />
+    ),
+  };
+
+  return (
+    <Page
+      scroll={false}
+      topBar={<TopBar variant="large" title={t('review.title')} />}
+    >
+      <PageList
+        data={attempts}
+        keyExtractor={attempt => attempt.id}
+        renderItem={({ item }) => (
+          <AttemptCard
+            attempt={item}
+            title={titleOf(item)}
+            onDelete={askToDelete}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <TileRow>
+              <Tile
+                icon={Search}
+                label={t('common.search')}
+                onPress={() => navigation.navigate('Search')}
+              />
+              <Tile
+                icon={Star}
+                label={t('review.favorites')}
+                onPress={() => navigation.navigate('Favorites')}
+              />
+              <Tile
+                icon={CircleAlert}
+                label={t('review.needsAttention')}
+                onPress={() => navigation.navigate('NeedsAttention')}
+              />
+            </TileRow>
+            {history.length > 0 && (
+              <Segmented
+                bare
+                label={t('review.kinds.label')}
+                options={KINDS.map(value => ({
+                  value,
+                  label: t(`review.kinds.${value}`),
+                }))}
+                value={kind}
+                onChange={setKind}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={whenEmpty[status]}
+      />
+      {deletion && (
+        <DeleteAttemptSheet
+          {...deletion}
+          onClose={() => setDeletion({ ...deletion, visible: false })}
+        />
+      )}
+    </Page>
+  );
 }

@@ -1,3 +1,138 @@
-export function SearchScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useDeferredValue, type ReactElement } from 'react';
+import {
+  Controller,
+  useForm,
+  useWatch,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  MAX_QUERY_LENGTH,
+  NO_FILTER,
+  searchFilterSchema,
+  type SearchFilter,
+} from '../../../core/search/filter';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Page } from '../../components/Page';
+import { FacetChips } from '../../components/Search/FacetChips';
+import { SavedFiltersButton } from '../../components/Search/SavedFiltersButton';
+import { SearchResults } from '../../components/Search/SearchResults';
+import { SearchSummary } from '../../components/Search/SearchSummary';
+import { SearchField } from '../../components/SearchField';
+import { Skeleton, SkeletonCard } from '../../components/Skeleton';
+import { TopBar } from '../../components/TopBar';
+import { useQuestionSearch } from '../../hooks/queries/useQuestionSearch';
+import { useIsOnline } from '../../hooks/useRuntime';
+import type { SignedInScreenProps } from '../../navigation/routes';
+
+const NO_IDS: string[] = [];
+
+export function SearchScreen({
+  navigation,
+}: SignedInScreenProps<'Search'>): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'search' });
+  const form = useForm<SearchFilter>({
+    resolver: zodResolver(searchFilterSchema),
+    defaultValues: NO_FILTER,
+  });
+  return (
+    <Page
+      scroll={false}
+      topBar={
+        <TopBar
+          title={t('title')}
+          onBack={navigation.goBack}
+          actions={<SavedFiltersButton onChoose={form.reset} />}
+        >
+          <Controller
+            control={form.control}
+            name="text"
+            render={({ field }) => (
+              <SearchField
+                label={t('field')}
+                maxLength={MAX_QUERY_LENGTH}
+                value={field.value}
+                onChangeText={field.onChange}
+              />
+            )}
+          />
+        </TopBar>
+      }
+    >
+      <Findings
+        form={form}
+        onSitFirst={() => navigation.popTo('Tabs', { screen: 'Simulations' })}
+      />
+    </Page>
+  );
+}
+
+interface FindingsProps {
+  form: UseFormReturn<SearchFilter>;
+  onSitFirst: () => void;
+}
+
+function Findings({
+  form: { control, setValue, reset },
+  onSitFirst,
+}: FindingsProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'search' });
+  const online = useIsOnline();
+  // Deferred, so that a letter shows in the field before the list follows it.
+  const filter: SearchFilter = {
+    ...NO_FILTER,
+    ...useDeferredValue(useWatch({ control })),
+  };
+  const { status, refresh, searching, nothingToSearch, ...found } =
+    useQuestionSearch(filter);
+  const clear = (): void => reset(NO_FILTER);
+  const usable = status === 'ready' && !nothingToSearch;
+
+  function whenEmpty(): ReactElement {
+    if (status === 'failed')
+      return <ErrorState offline={!online} onRetry={refresh} />;
+    if (status === 'loading' || (usable && searching)) {
+      return (
+        <Skeleton>
+          <SkeletonCard />
+          <SkeletonCard />
+          <SkeletonCard />
+        </Skeleton>
+      );
+    }
+    const reason = nothingToSearch ? 'nothingYet' : 'noMatch';
+    return (
+      <EmptyState
+        illustration="search"
+        title={t(`${reason}.title`)}
+        text={t(`${reason}.text`)}
+        action={{
+          label: t(`${reason}.action`),
+          onPress: nothingToSearch ? onSitFirst : clear,
+        }}
+      />
+    );
+  }
+
+  return (
+    <SearchResults
+      {...found}
+      ids={usable ? found.ids : NO_IDS}
+      whenEmpty={whenEmpty()}
+      header={
+        <>
+          {usable && <FacetChips control={control} setValue={setValue} />}
+          {usable && (
+            <SearchSummary
+              filter={filter}
+              found={searching ? null : found.ids.length}
+              onClear={clear}
+            />
+          )}
+        </>
+      }
+    />
+  );
 }

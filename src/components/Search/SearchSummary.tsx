@@ -1,0 +1,97 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import {
+  isSameFilter,
+  NO_FILTER,
+  type SearchFilter,
+} from '../../../core/search/filter';
+import { useAccount } from '../../hooks/useAccount';
+import { useSavedFilters } from '../../hooks/useSavedFilters';
+import { space, TOUCH_TARGET } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { StatusStrip } from '../StatusStrip';
+import { WrapRow } from '../WrapRow';
+import { SaveFilterSheet } from './SaveFilterSheet';
+
+interface SearchSummaryProps {
+  filter: SearchFilter;
+  /** Null while the search is under way. */
+  found: number | null;
+  onClear: () => void;
+}
+
+/** How many were found, what the search cannot see yet, and what to do with the filter. */
+export function SearchSummary({
+  filter,
+  found,
+  onClear,
+}: SearchSummaryProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'search' });
+  const missing = useStore(
+    useAccount().sync.backfill.store,
+    state => state.missing,
+  );
+  const [saved] = useSavedFilters();
+  const [saving, setSaving] = useState(false);
+  const filtered = !isSameFilter(filter, NO_FILTER);
+  const savedAs = saved.find(other => isSameFilter(other.filter, filter));
+  const count = found === null ? t('searching') : t('found', { count: found });
+  return (
+    <>
+      {missing > 0 && (
+        <StatusStrip
+          icon={CloudDownload}
+          tone="card"
+          text={t('missing', { count: missing })}
+        />
+      )}
+      <WrapRow style={styles.row}>
+        <AppText
+          variant="label"
+          tone="quiet"
+          role="status"
+          aria-live="polite"
+          style={styles.count}
+        >
+          {savedAs ? `${savedAs.name} · ${count}` : count}
+        </AppText>
+        {filtered && !savedAs && (
+          <Button
+            variant="text"
+            icon={BookmarkPlus}
+            label={t('saved.save')}
+            onPress={() => setSaving(true)}
+          />
+        )}
+        {filtered && (
+          <Button
+            variant="text"
+            icon={X}
+            label={t('clear')}
+            onPress={onClear}
+          />
+        )}
+      </WrapRow>
+      <SaveFilterSheet
+        filter={filter}
+        visible={saving}
+        onClose={() => setSaving(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    marginVertical: -space.gap,
+    columnGap: space.md,
+  },
+  count: { flexGrow: 1, flexShrink: 1 },
+});
