@@ -2,6 +2,7 @@ const path = require('node:path');
 const reactNative = require('@react-native/metro-config');
 const expo = require('expo/metro-config');
 
+const bareConfig = reactNative.getDefaultConfig(__dirname);
 const expoConfig = expo.getDefaultConfig(__dirname);
 
 const everythingIn = folder =>
@@ -25,24 +26,21 @@ function resolveRequest(context, name, platform) {
   );
 }
 
-module.exports = reactNative.mergeConfig(
-  reactNative.getDefaultConfig(__dirname),
-  expoConfig,
-  {
-    maxWorkers: 2,
-    resolver: {
-      platforms: ['android', 'ios', 'native', 'web'],
-      blockList: [
-        ...expoConfig.resolver.blockList,
-        ...['android', 'build', 'ios'].map(everythingIn),
-      ],
-      resolveRequest,
-    },
-    transformer: {
-      // A module runs when it is first used, so launch pays only for the first screen.
-      getTransformOptions: async () => ({
-        transform: { experimentalImportSupport: true, inlineRequires: true },
-      }),
-    },
+module.exports = reactNative.mergeConfig(bareConfig, expoConfig, {
+  maxWorkers: 2,
+  resolver: {
+    platforms: ['android', 'ios', 'native', 'web'],
+    blockList: [
+      ...expoConfig.resolver.blockList,
+      ...['android', 'build', 'ios'].map(everythingIn),
+    ],
+    resolveRequest,
   },
-);
+  // Expo's worker packs source maps in a form that only Expo's own CLI reads,
+  // which would break Fast Refresh and stack traces under React Native's.
+  transformerPath: bareConfig.transformerPath,
+  transformer: {
+    // Inline requires: a module runs when first used, so launch pays for one screen.
+    getTransformOptions: bareConfig.transformer.getTransformOptions,
+  },
+});
