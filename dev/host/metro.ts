@@ -1,12 +1,14 @@
 import path from 'node:path';
 import { createDevServerMiddleware } from '@react-native-community/cli-server-api';
+import axios from 'axios';
 import { loadConfig, runBuild, runServer } from 'metro';
 import type { Middleware } from './page';
+import { LOOPBACK } from './port';
+import type { DevSettings } from './settings';
 
-export const LOOPBACK = '127.0.0.1';
 const PROJECT_ROOT = path.join(__dirname, '../..');
 
-export type ApiChoice = 'http' | 'memory';
+type ApiChoice = DevSettings['CORSIA_API'];
 
 /** Each `Api` has its own entry, so no setting is compiled in for Metro to cache. */
 function entryFor(api: ApiChoice): string {
@@ -33,6 +35,15 @@ export async function startMetro(
     unstable_extraMiddleware: [...middleware, devTools.middleware],
     websocketEndpoints: devTools.websocketEndpoints,
   });
+}
+
+/** Builds a bundle before the browser asks. A fault in the code is printed, and Metro stays up for its fix. */
+export async function warmBundle(url: string): Promise<void> {
+  const { status, data } = await axios.get<{ message: string }>(url, {
+    proxy: false,
+    validateStatus: null,
+  });
+  if (status !== 200) console.error(data.message);
 }
 
 /** Writes the browser's bundle, with the axios client, to `file`. */

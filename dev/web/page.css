@@ -14,7 +14,44 @@ body {
 
 #root {
   display: flex;
+  flex-direction: column;
   height: 100%;
+}
+
+.day-picker {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 16px 8px;
+  width: 240px;
+  margin: auto;
+  padding: 24px;
+  border-radius: 20px;
+  background: light-dark(#fff, #1e1e1e);
+  box-shadow: 0 0 0 100vmax #0008;
+  font:
+    600 16px system-ui,
+    sans-serif;
+}
+
+.day-picker label {
+  display: grid;
+  grid-column: 1 / -1;
+  gap: 8px;
+}
+
+.day-picker :is(input, button) {
+  height: 48px;
+  padding: 0 12px;
+  border: 1px solid #767676;
+  border-radius: 12px;
+  background: none;
+  font: inherit;
+}
+
+.day-picker [type='submit'] {
+  border: 0;
+  background: CanvasText;
+  color: Canvas;
 }
 
 .clock-control {
