@@ -7,7 +7,7 @@ import { useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
 import { i18n } from '../i18n';
 import { closeModals } from '../store/modals';
-import { showNotice, useNotice } from '../store/notice';
+import { clearNotice, showNotice } from '../store/notice';
 import type { SignedInRoutes } from './routes';
 
 type Navigator = NavigationContainerRef<SignedInRoutes>;
@@ -53,7 +53,7 @@ export function useSittingExit(navigator: Navigator): void {
       const ended = attempts.find(attemptId);
       resetToTabs(navigator, ended?.id);
       // A warning of the minutes left would now be false.
-      if (ended) useNotice.setState({ notice: null });
+      if (ended) clearNotice();
       else showNotice(i18n.t('sitting.deletedElsewhere'), 'caution');
     }
 

@@ -15,3 +15,7 @@ export const useNotice = create<{ notice: Notice | null }>(() => ({
 export function showNotice(text: string, tone: MessageTone = 'neutral'): void {
   useNotice.setState({ notice: { text, tone } });
 }
+
+export function clearNotice(): void {
+  useNotice.setState({ notice: null });
+}

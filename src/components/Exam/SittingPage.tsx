@@ -5,8 +5,8 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { ScrollView, View } from 'react-native';
+import { paletteStyles, space } from '../../theme';
 import { Page } from '../Page';
 import { PageBannerContext } from '../Page/PageBannerContext';
 
@@ -24,6 +24,7 @@ export function SittingPage({
   scrollRef,
   children,
 }: SittingPageProps): ReactElement {
+  const styles = useStyles();
   const banner = useContext(PageBannerContext);
   // It never shrinks, which would shift a page that is scrolled to its end.
   const [bannerRoom, setBannerRoom] = useState(0);
@@ -53,12 +54,19 @@ export function SittingPage({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = paletteStyles(palette => ({
   content: {
     flexGrow: 1,
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingTop: space.xs,
   },
-  banner: { position: 'absolute', left: space.md, right: space.md, bottom: 0 },
-});
+  banner: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.md,
+    backgroundColor: palette.page,
+  },
+}));

@@ -18,7 +18,7 @@ import { useAnnouncement } from '../../utils/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { MESSAGE_ICONS } from '../InlineMessage';
-import { useNotice, type Notice } from '../../store/notice';
+import { clearNotice, useNotice, type Notice } from '../../store/notice';
 
 const SHORTEST_MS = 4000;
 const READING_MS_PER_CHARACTER = 80;
@@ -30,7 +30,7 @@ const RISING: CSSAnimationProperties = {
   animationDuration: 180,
 };
 
-/** Mounted once, above the screens. Touches pass through it. */
+/** Mounted once, above the screens. */
 export function NoticeHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -41,7 +41,7 @@ export function NoticeHost(): ReactElement | null {
       return;
     }
     const timer = setTimeout(
-      () => useNotice.setState({ notice: null }),
+      clearNotice,
       Math.max(SHORTEST_MS, notice.text.length * READING_MS_PER_CHARACTER),
     );
     return () => clearTimeout(timer);
@@ -67,6 +67,9 @@ function NoticeBubble({ text, tone }: Notice): ReactElement {
     <Animated.View
       accessible
       role="alert"
+      // A tap meant to dismiss it must not choose the answer beneath.
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={clearNotice}
       style={[styles.bubble, { backgroundColor }, !isStill && RISING]}
     >
       <Icon icon={MESSAGE_ICONS[tone]} tone="onMain" />
@@ -82,7 +85,7 @@ const useStyles = paletteStyles(palette => ({
     ...readableColumn,
     position: 'absolute',
     paddingHorizontal: space.md,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   bubble: {
     flexDirection: 'row',

@@ -22,7 +22,9 @@ export function PasswordCard({
   const password = useStore(start.store, state => state.password);
   const mustWait = useStore(start.store, state => state.waitSec > 0);
   const problem = step.name === 'password' ? step.problem : undefined;
-  const isAccepted = step.name !== 'password' && step.name !== 'checking';
+  const isAccepted = !['password', 'checking', 'notEntitled'].includes(
+    step.name,
+  );
 
   const input = useRef<TextInput>(null);
   useEffect(() => {
