@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attempt } from '../../../core/records/attempt';
+import { space } from '../../theme';
 import { AppText } from '../AppText';
 import { HeroCard } from '../Card';
 import { Divider } from '../Divider';
