@@ -3,7 +3,10 @@ import type { Exposure } from '../../core/access/questions';
 import type { AuthoredSimulation, Question } from '../../core/records/content';
 import type { Tables } from './tables';
 
-export type QuestionRow = Omit<Selectable<Tables['questions']>, 'option_order'>;
+export type QuestionRow = Omit<
+  Selectable<Tables['questions']>,
+  'option_order' | 'sheet_code'
+>;
 export type SimulationRow = Selectable<Tables['simulations']>;
 
 /**

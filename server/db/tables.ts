@@ -17,6 +17,8 @@ export interface Tables {
   /** Never deleted: a question is withdrawn with `published = false`. */
   questions: {
     id: string;
+    /** The code that a sheet later gave a question first published without one. */
+    sheet_code: string | null;
     subject_id: string;
     topic_id: string;
     stem: string;

@@ -21,6 +21,7 @@ create table topics (
 
 create table questions (
   id text primary key,
+  sheet_code text unique,
   subject_id text not null,
   topic_id text not null,
   stem text not null check (stem <> ''),
