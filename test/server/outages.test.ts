@@ -1,0 +1,111 @@
+import { mkdtempSync, rmdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { Client } from 'pg';
+import { endSimulation } from '../../core/sitting/answerSheet';
+import { openDatabase } from '../../server/db/database';
+import { MAX_QUEUED_QUERIES } from '../../server/http/loadShedding';
+import { administer } from '../support/testDatabase';
+import { startTestServer, type TestServer } from '../support/testServer';
+import {
+  answeredRight,
+  httpClient,
+  newCandidate,
+  newSitting,
+  publishPaper,
+  someoneWaits,
+  times,
+  type User,
+} from './support';
+
+let server: TestServer;
+let user: User;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  await publishPaper(server.db);
+});
+beforeEach(async () => {
+  user = await newCandidate(server.url);
+});
+afterAll(() => server.stop());
+
+const submitted = () => endSimulation(answeredRight(newSitting(), 0), 5_000);
+
+function expectUnavailable(reply: Awaited<ReturnType<User['call']>>) {
+  expect(reply).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  expect(Number(reply.headers.get('retry-after'))).toBeGreaterThan(0);
+}
+
+test('a submit whose commit fails is not acknowledged, and its repeat counts once', async () => {
+  await server.db.pool.query(`
+    create function fail() returns trigger language plpgsql
+      as 'begin raise disk_full; end';
+    create constraint trigger fail after insert on attempts
+      initially deferred for each row execute function fail()`);
+  const attempt = submitted();
+  const failed = await user.call('PUT /attempts', attempt);
+  await server.db.pool.query('drop function fail cascade');
+  expectUnavailable(failed);
+  expect((await user.call('GET /attempts')).body).toEqual([]);
+
+  await user.call('PUT /attempts', attempt);
+  expect((await user.call('GET /attempts')).body).toMatchObject([
+    { score: 1, revision: 1 },
+  ]);
+  expect((await user.call('GET /question-stats')).body).toMatchObject(
+    attempt.questionIds.map(() => ({ seen: 1 })),
+  );
+});
+
+test('the server outlives the loss of every connection, one of them in mid-submit', async () => {
+  const { name, url } = server.database;
+  const slowWrite = new Client(url).on('error', () => {});
+  await slowWrite.connect();
+  await slowWrite.query('begin; select from users for update');
+  const attempt = submitted();
+  const submit = user.call('PUT /attempts', attempt);
+  await someoneWaits(server.db);
+
+  await administer(`alter database ${name} allow_connections false`);
+  // The waiting submit goes first, or it would go through as the lock fell.
+  await administer(`
+    select pg_terminate_backend(pid, 5000) from (
+      select pid from pg_stat_activity
+      where datname = '${name}' and backend_type = 'client backend'
+      order by wait_event_type is distinct from 'Lock'
+    ) connections`);
+  expectUnavailable(await submit);
+  expectUnavailable(await user.call('GET /health'));
+  expectUnavailable(
+    await user.call('POST /auth/refresh', { refreshToken: user.refreshToken }),
+  );
+
+  await administer(`alter database ${name} allow_connections true`);
+  expect((await user.call('PUT /attempts', attempt)).body.score).toBe(1);
+});
+
+test('while PostgreSQL is stopped, the server says to come back', async () => {
+  const noSocket = mkdtempSync(`${tmpdir()}/corsia-`);
+  const db = openDatabase(`postgresql://corsia@/corsia?host=${noSocket}`);
+  const cutOff = await startTestServer({ db });
+  const reply = await httpClient(cutOff.url)('GET /health');
+  await cutOff.stop();
+  rmdirSync(noSocket);
+  expectUnavailable(reply);
+});
+
+test('past capacity a request is turned away at once', async () => {
+  const { pool } = server.db;
+  const busy = await times(pool.options.max, () => pool.connect());
+  const queue = times(MAX_QUEUED_QUERIES, async () =>
+    (await pool.connect()).release(),
+  );
+  const reply = await user.call('PUT /attempts', submitted());
+  const stillQueued = pool.waitingCount;
+  for (const connection of busy) connection.release();
+  await queue;
+
+  expectUnavailable(reply);
+  expect(stillQueued).toBe(MAX_QUEUED_QUERIES);
+  expect((await user.call('GET /health')).status).toBe(200);
+});
