@@ -5,12 +5,13 @@ import type { History } from '../../../core/analysis/history';
 import { sealedQuestionIds } from '../../../core/practice/pool';
 import type { Attempt } from '../../../core/records/attempt';
 import { useAccount } from '../useAccount';
+import { useStoreOnShow } from '../useStoreOnShow';
 import { useLoadState, type LoadState } from './loadState';
 import { usePull } from './usePull';
 
 export function useHistory(): LoadState & { history: History } {
   const { store } = useAccount().attempts;
-  const history = useStore(store, state => state.history);
+  const history = useStoreOnShow(store, state => state.history);
   const loaded = useStore(store, state => state.historyLoaded);
   const fetched = useStore(store, state => state.cursor !== null);
   const state = useLoadState(

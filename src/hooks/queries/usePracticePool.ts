@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { QuestionStats } from '../../../core/analysis/questionStats';
-import { practicePool } from '../../../core/practice/pool';
+import { practicePool, sealedQuestionIds } from '../../../core/practice/pool';
 import type { IndexEntry } from '../../../core/records/content';
 import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useRuntime';
+import { useStoreOnShow } from '../useStoreOnShow';
 import type { LoadState } from './loadState';
-import { useSealedQuestionIds } from './useAttempts';
-import { useFavorites } from './useFavorites';
 import { useProfile } from './useProfile';
 import { useQuestionIndex } from './useQuestionIndex';
 import { useQuestionStats } from './useQuestionStats';
@@ -19,16 +18,21 @@ export function usePracticePool(): LoadState & {
 } {
   const { stats, ...state } = useQuestionStats();
   const { index } = useQuestionIndex();
-  const { favorites } = useFavorites();
+  const account = useAccount();
+  const favorites = useStoreOnShow(account.favorites.store, all => all);
   const { enrolled } = useProfile();
-  const sealed = useSealedQuestionIds();
+  const sealedIds = useStoreOnShow(
+    account.attempts.store,
+    useShallow(({ running }) => sealedQuestionIds(running)),
+  );
   const online = useIsOnline();
-  const isOnDevice = useStore(useAccount().texts.store, texts =>
+  const isOnDevice = useStoreOnShow(account.texts.store, texts =>
     online ? null : texts.isOnDevice,
   );
   const pool = useMemo(() => {
+    const sealed = new Set(sealedIds);
     const all = practicePool(index, { enrolled, stats, favorites, sealed });
     return isOnDevice ? all.filter(entry => isOnDevice(entry.id)) : all;
-  }, [index, enrolled, stats, favorites, sealed, isOnDevice]);
+  }, [index, enrolled, stats, favorites, sealedIds, isOnDevice]);
   return { pool, stats, ...state };
 }
