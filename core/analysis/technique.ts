@@ -11,6 +11,7 @@ const SLOW_RATIO = 1.15;
 const SLOW_OVERRUN_MS = 30_000;
 
 export interface Technique {
+  penalties: number;
   penaltyPoints: number;
   /** From the first option chosen to the one that stood. */
   rightToWrong: number;
@@ -52,6 +53,7 @@ function slowSubjectsOf(whole: Breakdown): SubjectPart[] {
 export function techniqueOf(attempt: Attempt, index: QuestionIndex): Technique {
   const breakdown = breakdownOf(attempt, index);
   const technique: Technique = {
+    penalties: breakdown.tally.wrong,
     penaltyPoints: breakdown.tally.correct - scoreOf(breakdown.tally),
     rightToWrong: 0,
     wrongToRight: 0,

@@ -1,0 +1,119 @@
+import type { TFunction } from 'i18next';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  paperSharesOf,
+  studyNext,
+  type Advice,
+} from '../../../core/analysis/studyNext';
+import { useSubjects } from '../../hooks/queries/useSubjects';
+import type { Progress } from '../../hooks/useProgress';
+import { useSuggestedSets } from '../../hooks/useSuggestedSets';
+import { space } from '../../theme';
+import { percentText, shareText } from '../../utils/tallyText';
+import { AppText } from '../AppText';
+import { HeroCard } from '../Card';
+import { Divider } from '../Divider';
+import { Icon } from '../Icon';
+import { SuggestedSetButton } from '../SuggestedSetButton';
+import { Tappable } from '../Tappable';
+import { AdviceSentence } from './AdviceSentence';
+
+function figureText(t: TFunction, advice: Advice, first: Advice): string {
+  const { reason, tally, pointsToGain } = advice;
+  if (reason === 'lastAttempt' || reason === 'unjudged') {
+    const share = shareText(tally);
+    return reason === first.reason
+      ? share
+      : t('progress.next.lastTime', { share });
+  }
+  if (pointsToGain === 0) return percentText(tally);
+  const count = Math.round(pointsToGain);
+  return count === 0
+    ? t('progress.next.underAPoint')
+    : t('progress.next.points', { count });
+}
+
+interface StudyNextProps {
+  progress: Progress;
+  onOpen: (subjectId: string) => void;
+}
+
+export function StudyNext({
+  progress,
+  onOpen,
+}: StudyNextProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { subjectName } = useSubjects();
+  const suggestSet = useSuggestedSets();
+  const { wholeHistory, history, index } = progress;
+  // A subject's weight in the exam does not depend on the filter.
+  const shares = useMemo(
+    () => paperSharesOf(wholeHistory, index),
+    [wholeHistory, index],
+  );
+  const [first, ...others] = studyNext({
+    ...progress,
+    shares,
+    nameOf: subjectName,
+  });
+  if (!first) return null;
+
+  return (
+    <HeroCard>
+      <View style={styles.lead}>
+        <AppText header variant="caption" tone="quiet">
+          {t('progress.next.title')}
+        </AppText>
+        <AppText variant="heading">{subjectName(first.subjectId)}</AppText>
+        <AdviceSentence advice={first} history={history} />
+      </View>
+      <SuggestedSetButton
+        look="hero"
+        name={subjectName(first.subjectId)}
+        plan={suggestSet({ subjectId: first.subjectId })}
+      />
+      {others.length > 0 && (
+        <View style={styles.others}>
+          {others.map((advice, rank) => (
+            <Fragment key={advice.subjectId}>
+              {rank > 0 && <Divider />}
+              <Tappable
+                onPress={() => onOpen(advice.subjectId)}
+                style={styles.row}
+              >
+                <AppText style={styles.name}>
+                  {subjectName(advice.subjectId)}
+                </AppText>
+                <AppText
+                  variant="bodyStrong"
+                  tone="accentText"
+                  align="right"
+                  style={styles.figure}
+                >
+                  {figureText(t, advice, first)}
+                </AppText>
+                <Icon icon={ChevronRight} size={18} tone="accentText" />
+              </Tappable>
+            </Fragment>
+          ))}
+        </View>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { gap: space.xs },
+  others: { marginTop: -space.xs, marginBottom: -space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+  },
+  name: { flex: 1 },
+  figure: { maxWidth: '45%' },
+});
