@@ -1,46 +1,9 @@
-import { Workbook, type Worksheet } from 'exceljs';
-import { unzipSync } from 'fflate';
-import { StaffError } from '../findings';
-import { MAX_FILE_MB, MAX_UNPACKED_WORKBOOK_MB, MEGABYTE } from '../limits';
+import type { Worksheet } from 'exceljs';
 import { readCell } from './cellText';
-import { readBytes } from './readBytes';
+import { openWorkbook } from './openWorkbook';
 import { checkRowCount, tidyCell, type Row, type Table } from './table';
 
 const EXCEL_ROWS = 2 ** 20;
-
-function unpackedSize(bytes: Buffer): number {
-  let size = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      size += originalSize;
-      return false;
-    },
-  });
-  return size;
-}
-
-async function openWorkbook(path: string): Promise<Workbook> {
-  try {
-    if (
-      unpackedSize(await readBytes(path, MAX_FILE_MB)) >
-      MAX_UNPACKED_WORKBOOK_MB * MEGABYTE
-    ) {
-      throw new StaffError(
-        `${path} unpacks to more than the limit of ${MAX_UNPACKED_WORKBOOK_MB} MB. Split it into smaller ones.`,
-      );
-    }
-    const workbook = new Workbook();
-    // A drop-down list on a whole column would be copied to a million cells.
-    return await workbook.xlsx.readFile(path, {
-      ignoreNodes: ['dataValidations'],
-    });
-  } catch (error) {
-    if (error instanceof StaffError) throw error;
-    throw new StaffError(
-      `${path} cannot be opened: it is damaged, has a password, or is not a workbook. Open it in Excel and save it again as .xlsx.`,
-    );
-  }
-}
 
 function rowsOf(sheet: Worksheet, label: string, firstPosition: number): Row[] {
   const rowsWithPicture = new Set(

@@ -5,12 +5,12 @@ import type {
   Subject,
 } from '../../../core/records/content';
 import type { Checked } from './checkRecords';
-import type { Entry } from './draft';
+import type { Origin } from './draft';
 import type { Counts } from './publication';
 import type { StoredContent } from './storedContent';
 import type { CheckedContent } from './validate';
 
-export interface Change<Item> extends Pick<Entry, 'place' | 'optionOrder'> {
+export interface Change<Item> extends Origin {
   before: Item | undefined;
   after: Item;
 }
@@ -26,13 +26,13 @@ function changesAmong<Item extends { id: string }>(
   findStored: (id: string) => Item | undefined,
   asStored: (record: Item, before: Item | undefined) => Item,
 ): Change<Item>[] {
-  return entries.flatMap(({ place, optionOrder, record }) => {
+  return entries.flatMap(({ place, optionOrder, newCode, record }) => {
     if (!record) return [];
     const before = findStored(record.id);
     const after = asStored(record, before);
-    return isDeepStrictEqual(before, after)
+    return !newCode && isDeepStrictEqual(before, after)
       ? []
-      : [{ place, optionOrder, before, after }];
+      : [{ place, optionOrder, newCode, before, after }];
   });
 }
 

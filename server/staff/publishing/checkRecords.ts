@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 import type { Findings, Place } from '../findings';
-import type { Entry } from './draft';
+import type { Entry, Origin } from './draft';
 import { issueText } from './issueText';
 
-export interface Checked<Item> extends Pick<Entry, 'place' | 'optionOrder'> {
+export interface Checked<Item> extends Origin {
   /** Missing if any field is wrong. */
   record: Item | undefined;
   /** The fields that are right, so that one problem hides no other. */
@@ -23,7 +23,7 @@ export function checkRecords<Item extends { id: string }>(
   const partialSchema = schema.partial();
   const firstPlaces = new Map<string, Place>();
 
-  return entries.map(({ place, given, reported, optionOrder }) => {
+  return entries.map(({ place, given, reported, optionOrder, newCode }) => {
     const { data: record, error } = schema.safeParse(given, {
       reportInput: true,
     });
@@ -46,6 +46,6 @@ export function checkRecords<Item extends { id: string }>(
         firstPlaces.set(fields.id, place);
       }
     }
-    return { place, optionOrder, record, fields };
+    return { place, optionOrder, newCode, record, fields };
   });
 }

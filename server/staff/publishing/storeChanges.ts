@@ -40,7 +40,7 @@ async function upsert(
 
 function questionRow(
   { stored, revision }: Publication,
-  { after, optionOrder }: Change<AuthoredQuestion>,
+  { after, optionOrder, newCode }: Change<AuthoredQuestion>,
 ): Insertable<Tables['questions']> {
   const before = stored.questions.get(after.id);
   return {
@@ -49,6 +49,7 @@ function questionRow(
       exposureAfter(before?.exposure, after, Date.now()),
     ),
     option_order: optionOrder ?? before?.optionOrder ?? null,
+    sheet_code: newCode ?? before?.sheetCode ?? null,
   };
 }
 

@@ -15,11 +15,14 @@ export interface StoredQuestion {
   record: AuthoredQuestion;
   exposure: Exposure;
   optionOrder: number[] | null;
+  /** Its code, if it was given one only after it had its id. */
+  sheetCode: string | null;
 }
 
 export interface StoredContent {
   subjects: ReadonlyMap<string, Subject>;
   questions: ReadonlyMap<string, StoredQuestion>;
+  idsBySheetCode: ReadonlyMap<string, string>;
   simulations: ReadonlyMap<string, AuthoredSimulation>;
   /** The simulations whose paper someone has unlocked. */
   releasedIds: ReadonlySet<string>;
@@ -48,8 +51,21 @@ export async function loadStoredContent(db: Queries): Promise<StoredContent> {
       questions.map(row => {
         const { revision, ...record } = questionFromRow(row);
         const exposure = exposureFromRow(row);
-        return [row.id, { record, exposure, optionOrder: row.option_order }];
+        return [
+          row.id,
+          {
+            record,
+            exposure,
+            optionOrder: row.option_order,
+            sheetCode: row.sheet_code,
+          },
+        ];
       }),
+    ),
+    idsBySheetCode: new Map(
+      questions.flatMap(({ sheet_code, id }) =>
+        sheet_code ? [[sheet_code, id]] : [],
+      ),
     ),
     simulations: new Map(
       simulations.map(row => [row.id, simulationFromRow(row)]),

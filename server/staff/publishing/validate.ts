@@ -21,7 +21,7 @@ export interface CheckedContent {
 }
 
 /** What is left of è, °, β or ’ once some program has opened a file in the wrong encoding. */
-const GARBLED = /[\uFFFD\u0080-\u009F\p{Cs}]|[ÃÂÎ][\u00A0-\u00BF]|â[€‰†]/u;
+const GARBLED = /[\uFFFD\p{Cs}]|[^\P{Cc}\s]|[ÃÂÎ][\u00A0-\u00BF]|â[€‰†]/u;
 
 function checkWording(
   { place, fields }: Checked<AuthoredQuestion>,

@@ -30,7 +30,7 @@ export function sheetDraft(
   const uncoded = rows.filter(row => !row.cells.code).length;
   if (uncoded > 0) {
     findings.note(
-      `${counted(uncoded, 'question')} had no code, so the id comes from the text. Later corrections need codes, in a column "Codice": without one, a reworded question is added as a new one.`,
+      `${counted(uncoded, 'question')} had no code, so the id comes from the text. Later corrections need codes, or a reworded question is added as a new one: write them under "Codice" and publish again, before you correct anything.`,
     );
   }
   const withheld = questions.filter(({ given }) => !given.published).length;

@@ -1,24 +1,21 @@
-import { win32 } from 'node:path';
-import { foldText } from '../../../core/foldText';
-import { sha256Hex } from '../../../core/paperPassword';
 import type { AuthoredQuestion } from '../../../core/records/content';
 import { RETYPE_AS_TEXT } from '../files/cellText';
-import type { Findings, Place } from '../findings';
-import { positionsIn } from '../publishing/options';
+import type { Findings } from '../findings';
+import type { Entry } from '../publishing/draft';
 import type {
   StoredContent,
   StoredQuestion,
 } from '../publishing/storedContent';
 import { quoted } from '../wording';
 import { imagesIn, keyIn, yesOrNoIn } from './cellValues';
+import { identify, isAnotherQuestion } from './identity';
 import { OPTION_FIELDS, type QuestionRow } from './questionRows';
 import type { SheetSettings } from './sheetSettings';
 import type { Wording } from './shuffle';
 import type { SubjectList } from './subjectList';
 
 /** A row as a record, with its options still in the sheet's order. */
-export interface SheetQuestion {
-  place: Place;
+export interface SheetQuestion extends Entry {
   given: Partial<AuthoredQuestion> & Wording & { id: string };
   reported: (keyof AuthoredQuestion)[];
   before: StoredQuestion | undefined;
@@ -34,31 +31,6 @@ interface SheetContext {
 /** What 1-2, 1:80 and a leading minus become in Excel. */
 const EXCEL_REWRITE =
   /^(?:\d\d-(?:gen|feb|mar|apr|mag|giu|lug|ago|set|ott|nov|dic)|(?:gen|feb|mar|apr|mag|giu|lug|ago|set|ott|nov|dic)-\d\d|\d+[.,](?!000)\d{8,}|#(?:NOME\?|NAME\?|VALORE!|VALUE!|RIF!|REF!|DIV\/0!|N\/[AD]|#+))$/;
-
-function idFromText(stem: string, options: string[], images: string[]): string {
-  const plain = (text: string): string =>
-    text.replace(/\s+/g, ' ').replaceAll('’', "'");
-  const parts = [
-    plain(stem),
-    options.map(plain).sort(),
-    images.map(image => win32.basename(image)),
-  ];
-  return `q-${sha256Hex(JSON.stringify(parts)).slice(0, 16)}`;
-}
-
-/** Two teachers who both number from 1 must not overwrite each other. */
-function isAnotherQuestion(before: Wording, after: Wording): boolean {
-  if (before.stem === after.stem) return false;
-  const kept = positionsIn(before.options, after.options).filter(
-    position => position >= 0,
-  );
-  if (kept.length > 1) return false;
-  const wordsOf = ({ stem }: Wording): Set<string> =>
-    new Set(foldText(stem).match(/\p{L}{4,}/gu));
-  const [earlier, later] = [wordsOf(before), wordsOf(after)];
-  const shared = [...later].filter(word => earlier.has(word));
-  return shared.length < Math.min(earlier.size, later.size) / 2;
-}
 
 /** Correcting a paper's sheet must not put its questions in the bank before the exam. */
 function goesInBank(
@@ -80,7 +52,11 @@ export function sheetQuestion(
   const stem = cells.stem ?? '';
   const options = OPTION_FIELDS.flatMap(field => cells[field] || []);
   const images = imagesIn(row);
-  const id = cells.code || idFromText(stem, options, images ?? []);
+  const { id, newCode } = identify(
+    cells.code,
+    { stem, options, images: images ?? [] },
+    stored,
+  );
   const before = stored.questions.get(id);
   const was = before?.record;
   const given: SheetQuestion['given'] = {
@@ -125,5 +101,5 @@ export function sheetQuestion(
       `the code ${id} belongs to a different question, ${quoted(was.stem)}. Give this one a code of its own. If it is a rewrite, publish its new text first and its new options afterwards.`,
     );
   }
-  return { place, given, reported, before };
+  return { place, newCode, given, reported, before };
 }
