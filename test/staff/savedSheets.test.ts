@@ -1,0 +1,230 @@
+import { truncateSync } from 'node:fs';
+import { join } from 'node:path';
+import { stringify } from 'csv-stringify/sync';
+import { zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { readWorkbook } from '../../server/staff/files/readWorkbook';
+import { csvText, row, rows, setUpDesk } from './staffDesk';
+
+const desk = setUpDesk();
+const TEMPLATE = join(__dirname, '../../docs/template.xlsx');
+
+describe('the template, saved again', () => {
+  const excel = (table: string[][], delimiter = ';') =>
+    stringify(table, { delimiter, record_delimiter: 'windows' });
+  const ENGLISH =
+    'CODE,subject,Topic (optional),Question,option_a,option_b,option_c,option_d,option_e,Correct answer,Explanation,Images,Free?'.split(
+      ',',
+    );
+
+  test.each<[string, (table: string[][]) => string | Buffer]>([
+    ['as CSV UTF-8', table => `\uFEFF${excel(table)}`],
+    ['as plain CSV', table => iconv.encode(excel(table), 'cp1252')],
+    ['as Unicode text', table => iconv.encode(excel(table, '\t'), 'utf16')],
+    ['with commas', table => `sep=,\n${stringify(table, { quoted: true })}`],
+    [
+      'under a title, with empty rows',
+      table =>
+        excel([
+          ['Domande, marzo'],
+          [''],
+          ...table.flatMap(cells => [cells, ['', '']]),
+        ]),
+    ],
+    [
+      'with stray spaces',
+      table => excel(table.map(cells => cells.map(cell => ` ${cell}\u00A0`))),
+    ],
+    [
+      'with columns moved and added',
+      table => excel(table.map(cells => ['Autore', ...cells].reverse())),
+    ],
+    ['with English headers', table => excel([ENGLISH, ...table.slice(1)])],
+  ])('%s gives the same content', async (_, save) => {
+    const [sheet] = await readWorkbook(TEMPLATE);
+    await desk.done(
+      'publish',
+      desk.file('saved.csv', save(sheet.rows.map(({ cells }) => cells))),
+    );
+    expect(await desk.done('publish', TEMPLATE)).toContain(
+      'Questions: 0 added, 0 changed, 3 unchanged.',
+    );
+  });
+});
+
+describe('a CSV file', () => {
+  test.each([';', ',', '\t'])(
+    'keeps a quoted cell whole with %j',
+    async delimiter => {
+      const stem = 'Ore 9:00; diluizione 1:1000, dose 0,5 mg';
+      const text = csvText([row(1, { Domanda: 'STEM' })], delimiter).replace(
+        'STEM',
+        `"${stem}"`,
+      );
+      await desk.done('publish', desk.file('a.csv', text));
+      expect(await desk.questions()).toMatchObject([{ stem }]);
+    },
+  );
+
+  test('keeps signs and line breaks', async () => {
+    const stem = '"<5" & ≥ µ {{x}} \\ NULL\nriga due';
+    await desk.done('publish', desk.csv([row(1, { Domanda: stem, A: stem })]));
+    const [question] = await desk.questions();
+    expect([question.stem, question.options[0]]).toEqual([stem, stem]);
+  });
+
+  test('numbers rows as Excel does', async () => {
+    const text = csvText([
+      row(1, { Domanda: 'su\ntre\nrighe' }),
+      row(2, { Corretta: '6' }),
+    ]);
+    expect(
+      await desk.refused('publish', desk.file('a.csv', `Titolo\n\n${text}`)),
+    ).toContain('Row 5: the key');
+  });
+
+  const withStem = (Domanda: string) => csvText([row(1, { Domanda })]);
+  test.each<[string, string | Buffer, RegExp]>([
+    [
+      'a lost ≥',
+      iconv.encode(withStem('Età ≥ 65 anni'), 'cp1252'),
+      /Row 2: .*lost a sign/,
+    ],
+    [
+      'a lost β',
+      iconv.encode(withStem('È un β-bloccante'), 'cp1252'),
+      /Row 2: .*lost a sign/,
+    ],
+    [
+      "the Mac's encoding",
+      iconv.encode(withStem('Qual è?'), 'macintosh'),
+      /UTF-8/,
+    ],
+    [
+      "MS-DOS's encoding",
+      iconv.encode(withStem('Qual è la dose?'), 'cp850'),
+      /UTF-8/,
+    ],
+    [
+      'text garbled earlier',
+      withStem('Qual Ã¨ la dose?'),
+      /Row 2: some letters are garbled/,
+    ],
+    [
+      'an open quotation mark',
+      withStem('X').replace(';X;', ';"X;'),
+      /Row 2: .*quotation mark/,
+    ],
+    [
+      'an unquoted separator',
+      `${withStem('X').trim()};resto`,
+      /Row 2: .*more cells than the header/,
+    ],
+    [
+      'no key column',
+      withStem('X').replace('Corretta', 'Boh'),
+      /Row 1: .*no column "Risposta corretta"/,
+    ],
+    ['no header', 'uno;due\n', /has no header/],
+  ])('with %s is refused with the cause', async (_, content, cause) => {
+    expect(await desk.refused('publish', desk.file('a.csv', content))).toMatch(
+      cause,
+    );
+  });
+});
+
+describe('a workbook', () => {
+  test('gives each cell as it shows', async () => {
+    const power = {
+      richText: [
+        { text: '10' },
+        { text: '9', font: { vertAlign: 'superscript' } },
+        { text: '/L' },
+      ],
+    };
+    const path = await desk.xlsx(
+      [
+        row(1, {
+          A: 0.5,
+          B: 0.5,
+          C: { formula: '1-1', result: 0 },
+          D: 150000,
+          E: power,
+          Corretta: 2,
+          Gratuita: true,
+        }),
+      ],
+      sheet => {
+        sheet.getCell('D2').numFmt = '0%';
+        sheet.getCell('G2').numFmt = '#,##0';
+      },
+    );
+    await desk.done('publish', path);
+    expect(await desk.questions()).toMatchObject([
+      {
+        options: ['50%', '0,5', '0', '150.000', '10⁹/L'],
+        correctIndex: 1,
+        free: true,
+      },
+    ]);
+  });
+
+  test('names the cells that Excel rewrote, in the columns that count', async () => {
+    const date = new Date('2026-02-01');
+    const problems = await desk.refused(
+      'publish',
+      await desk.xlsx([
+        row(1, { Scritta: date }),
+        row(2, { A: date }),
+        row(3, { A: 140 / 1440 }),
+        row(4, { A: { error: '#NAME?' } }),
+      ]),
+    );
+    expect(problems).toMatch(
+      /Row 3: .*"A" was turned into a date.*\nRow 4: .*Excel's rewriting.*\nRow 5: .*#NAME\?.*\n3 problems/,
+    );
+  });
+
+  test('reads merged subjects, and every sheet with a header', async () => {
+    const path = await desk.xlsx(rows(2), sheet => {
+      sheet.mergeCells('B2:B3');
+      sheet.workbook.addWorksheet('Note').addRow(['Da rivedere']);
+      sheet.workbook
+        .addWorksheet('Altre')
+        .addRows([Object.keys(row(3)), Object.values(row(3))]);
+    });
+    expect(await desk.done('publish', path)).toMatch(
+      /"Note" has no header[^]*Questions: 3 added/,
+    );
+  });
+});
+
+test('a file that is no sheet is refused with the cause', async () => {
+  expect(await desk.refused('publish', desk.file('a.xlsx', 'testo'))).toContain(
+    'is not a workbook',
+  );
+  expect(await desk.refused('publish', desk.file('a.ods', 'testo'))).toContain(
+    'Save it as an Excel workbook',
+  );
+  expect(
+    await desk.refused('publish', join(desk.folder, 'none.csv')),
+  ).toContain('none.csv is missing');
+});
+
+test('a file past a limit is refused', async () => {
+  const huge = desk.file('huge.csv', '');
+  truncateSync(huge, 101 * 1024 * 1024);
+  expect(await desk.refused('publish', huge)).toContain('limit of 100 MB');
+
+  expect(
+    await desk.refused('publish', desk.file('long.csv', 'x\n'.repeat(50_001))),
+  ).toContain('limit of 50,000 rows');
+
+  const zip = Buffer.from(
+    zipSync({ 'sheet.xml': new Uint8Array(1) }, { level: 0 }),
+  );
+  zip.writeUInt32LE(2 ** 30, zip.indexOf('PK\x01\x02') + 24);
+  expect(
+    await desk.refused('publish', desk.file('packed.xlsx', zip)),
+  ).toContain('unpacks to more than');
+});
