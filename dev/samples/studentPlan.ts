@@ -12,11 +12,11 @@ const PNEUMOLOGY = 'pneumologia-e-chirurgia-toracica';
 /** The share of right answers on the first day and on the last. */
 type Mastery = [first: number, last: number];
 
-const USUAL_MASTERY: Mastery = [0.58, 0.72];
+const USUAL_MASTERY: Mastery = [0.64, 0.72];
 const MASTERY: Record<string, Mastery> = {
-  [CARDIOLOGY]: [0.78, 0.92],
-  [PAEDIATRICS]: [0.76, 0.9],
-  [PNEUMOLOGY]: [0.72, 0.84],
+  [CARDIOLOGY]: [0.82, 0.92],
+  [PAEDIATRICS]: [0.8, 0.9],
+  [PNEUMOLOGY]: [0.76, 0.84],
   [ENDOCRINOLOGY]: [0.3, 0.92],
   [HYGIENE]: [0.42, 0.52],
   [NEPHROLOGY]: [0.42, 0.48],
