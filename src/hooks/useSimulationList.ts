@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { FinishedAttempt } from '../../core/records/attempt';
 import type { Simulation } from '../../core/records/content';
 import type { LoadState } from './queries/loadState';
+import { useHistory } from './queries/useAttempts';
 import { useSimulations } from './queries/useSimulations';
 import { useAccount } from './useAccount';
 import { useStoreOnShow } from './useStoreOnShow';
@@ -18,7 +19,7 @@ export interface ListedSimulation {
 export function useSimulationList(): LoadState & { list: ListedSimulation[] } {
   const { store } = useAccount().attempts;
   const { simulations, ...state } = useSimulations();
-  const history = useStoreOnShow(store, attempts => attempts.history);
+  const { history } = useHistory();
   const runningIds = useStore(
     store,
     useShallow(

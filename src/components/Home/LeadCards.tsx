@@ -21,7 +21,7 @@ export function LeadCards({
   examRunning,
 }: LeadCardsProps): ReactElement {
   const average = useMemo(() => currentAverage(history), [history]);
-  const last = history.findLast(({ kind }) => kind === 'simulation');
+  const last = history.filter(({ kind }) => kind === 'simulation').at(-1);
   const goal = nextGoal(goals, average);
   if (last && !goal) return <AverageCard average={average} last={last} />;
   return (
