@@ -55,7 +55,7 @@ export function ZoomableImage({
             <Image
               accessible
               source={uri}
-              alt={label}
+              accessibilityLabel={label}
               contentFit="contain"
               cachePolicy="memory"
               // Or zooming would enlarge a copy made for the screen's size.

@@ -72,7 +72,7 @@ function Thumbnail({
       {!!uri && (
         <Image
           source={uri}
-          alt=""
+          accessibilityLabel=""
           contentFit="contain"
           cachePolicy="memory"
           onError={discard}
@@ -104,7 +104,7 @@ const useStyles = paletteStyles(palette => ({
     position: 'absolute',
     right: space.xs,
     bottom: space.xs,
-    padding: space.xs,
+    padding: 2,
     borderRadius: radius.pill,
     backgroundColor: palette.card,
   },

@@ -43,12 +43,11 @@ export const AttemptCard = memo(function AttemptCard({
   return (
     <Card style={styles.card}>
       <ListRow
-        chevron
         icon={isSimulation ? ClipboardList : Dumbbell}
         iconTone={isSimulation ? 'accent' : 'soft'}
         title={title}
         subtitle={`${when} · ${lasted}`}
-        badge={
+        trailing={
           <Badge
             label={attemptScoreText(attempt)}
             tone={isSimulation ? 'main' : 'neutral'}

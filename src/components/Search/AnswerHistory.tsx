@@ -44,9 +44,10 @@ export function AnswerHistory({
               subtitle={
                 answer === null
                   ? when
-                  : `${when} · ${t('answered', { letter: OPTION_LETTERS[answer] })}`
+                  : `${when}\n${t('answered', { letter: OPTION_LETTERS[answer] })}`
               }
-              badge={
+              chevron
+              trailing={
                 !sealed && (
                   <OutcomeBadge
                     outcome={outcomeOf(answer, question.correctIndex)}

@@ -90,6 +90,7 @@ export function SearchSummary({
 const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET,
+    alignContent: 'center',
     marginVertical: -space.gap,
     columnGap: space.md,
   },

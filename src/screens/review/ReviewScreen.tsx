@@ -17,6 +17,7 @@ import { Tile, TileRow } from '../../components/Tile';
 import { TopBar } from '../../components/TopBar';
 import { useHistory } from '../../hooks/queries/useAttempts';
 import { useAttemptTitle } from '../../hooks/useAttemptTitle';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useIsOnline } from '../../hooks/useRuntime';
 import type { SignedInNavigation } from '../../navigation/routes';
 
@@ -75,6 +76,7 @@ export function ReviewScreen(): ReactElement {
       topBar={<TopBar variant="large" title={t('review.title')} />}
     >
       <PageList
+        {...usePullToRefresh(refresh)}
         data={attempts}
         keyExtractor={attempt => attempt.id}
         renderItem={({ item }) => (
