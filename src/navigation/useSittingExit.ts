@@ -43,12 +43,13 @@ export function useSittingExit(navigator: Navigator): void {
   const { clock } = useRuntime().services;
 
   useEffect(() => {
-    let leftId: string | undefined;
+    let isLeaving = false;
 
     async function leave(attemptId: string): Promise<void> {
-      if (attemptId === leftId) return;
-      leftId = attemptId;
+      if (isLeaving) return;
+      isLeaving = true;
       await closeModals(clock);
+      isLeaving = false;
       if (!navigator.isReady()) return;
       const ended = attempts.find(attemptId);
       resetToTabs(navigator, ended?.id);
@@ -57,15 +58,19 @@ export function useSittingExit(navigator: Navigator): void {
       else showNotice(i18n.t('sitting.deletedElsewhere'), 'caution');
     }
 
+    function leaveIfEnded(): void {
+      const openId = openSittingId(navigator);
+      if (openId && attempts.find(openId)?.state !== 'in_progress')
+        void leave(openId);
+    }
+
     const stops = [
       sittings.expired.subscribe(({ attemptId }) => {
         if (attemptId) void leave(attemptId);
       }),
-      attempts.store.subscribe(({ running }) => {
-        const openId = openSittingId(navigator);
-        if (openId && !running.some(({ id }) => id === openId))
-          void leave(openId);
-      }),
+      attempts.store.subscribe(leaveIfEnded),
+      // It can also end between a tap on Resume and the opening of its screen.
+      navigator.addListener('state', leaveIfEnded),
     ];
     return () => stops.forEach(stop => stop());
   }, [attempts, sittings, clock, navigator]);

@@ -13,16 +13,22 @@ export function trackModal(dismiss: () => void): Cancel {
     dismissers.setState(all => all.filter(each => each !== dismiss), true);
 }
 
-/** iOS can be left deaf to touches if a screen is replaced under an open modal. */
-export async function closeModals(clock: Clock): Promise<void> {
-  if (dismissers.getState().length === 0) return;
-  const stops: Cancel[] = [];
-  await new Promise<void>(resolve => {
-    stops.push(
-      dismissers.subscribe(all => all.length === 0 && resolve()),
-      clock.schedule(resolve, LONGEST_CLOSING_MS),
-    );
-    dismissers.getState().forEach(dismiss => dismiss());
+export function whenNoModalShows(): Promise<void> {
+  return new Promise(resolve => {
+    if (dismissers.getState().length === 0) return resolve();
+    const stop = dismissers.subscribe(all => {
+      if (all.length > 0) return;
+      stop();
+      resolve();
+    });
   });
-  stops.forEach(stop => stop());
+}
+
+/** iOS can be left deaf to touches if a screen is replaced under an open modal. */
+export function closeModals(clock: Clock): Promise<void> {
+  dismissers.getState().forEach(dismiss => dismiss());
+  return Promise.race([
+    whenNoModalShows(),
+    new Promise<void>(resolve => clock.schedule(resolve, LONGEST_CLOSING_MS)),
+  ]);
 }

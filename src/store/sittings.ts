@@ -27,7 +27,7 @@ export type PracticePlan = Pick<
 
 /** What a candidate does in a running attempt. An ended attempt ignores every call. */
 export interface Sittings {
-  /** The simulation that has run out on this phone, until its Result is shown. */
+  /** The latest simulation to run out on this phone since its launch. */
   expired: StoreApi<{ attemptId: string | null }>;
   /** Gives the simulation already running, if there is one. */
   startSimulation(simulation: Simulation): Attempt;
