@@ -12,6 +12,8 @@ interface ConfirmSheetProps extends SheetControls {
   /** For what cannot be undone. */
   danger?: boolean;
   busy?: boolean;
+  /** Why confirming failed. Beside the buttons, it cannot be scrolled out of view. */
+  outcome?: ReactNode;
   children?: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function ConfirmSheet({
   onConfirm,
   danger,
   busy,
+  outcome,
   children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
@@ -31,6 +34,7 @@ export function ConfirmSheet({
       {...sheet}
       footer={
         <>
+          {outcome}
           <Button
             label={confirmLabel}
             variant={danger ? 'danger' : 'main'}

@@ -64,7 +64,10 @@ export function ResetCodeScreen({
       <ResendCode
         sentAt={sentAt}
         send={() => presence.guestApi.requestPasswordReset(email)}
-        onSent={setSentAt}
+        onSent={time => {
+          setSentAt(time);
+          form.resetField('code');
+        }}
       />
     </FormPage>
   );
