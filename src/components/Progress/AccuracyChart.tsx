@@ -25,6 +25,7 @@ import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { AccuracyBars, BAR_THICKNESS } from './AccuracyBars';
 import { STANDING_LOOKS, TREND_LOOKS } from './looks';
+import { RULE_FIGURES } from './ruleFigures';
 
 interface Row extends SubjectRecord {
   isJudged: boolean;
@@ -75,6 +76,11 @@ export function AccuracyChart({
       <AppText header variant="bodyStrong">
         {t('progress.accuracy.title')}
       </AppText>
+      {rows.some(row => !row.isJudged) && (
+        <AppText variant="caption" tone="quiet">
+          {t('progress.accuracy.unjudged', RULE_FIGURES)}
+        </AppText>
+      )}
       <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {rows.map(({ subjectId, tally, isJudged, tone, trend }) => (
           <Tappable

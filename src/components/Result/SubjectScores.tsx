@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Breakdown } from '../../../core/analysis/breakdown';
 import { levelOf } from '../../../core/analysis/standing';
 import { byName } from '../../../core/analysis/weakest';
@@ -11,7 +10,6 @@ import {
   scoreText,
 } from '../../../core/scoring';
 import { useSubjects } from '../../hooks/queries/useSubjects';
-import { space } from '../../theme';
 import { percentText } from '../../utils/tallyText';
 import { Card } from '../Card';
 import { MeterRow } from '../MeterRow';
@@ -39,7 +37,7 @@ export function SubjectScores({
   return (
     <>
       <SectionTitle title={t('title')} />
-      <Card style={styles.card}>
+      <Card>
         {subjects.map(({ subjectId, tally }) => {
           const name = subjectName(subjectId);
           const score = scoreText(scoreOf(tally));
@@ -48,7 +46,8 @@ export function SubjectScores({
           return (
             <MeterRow
               key={subjectId}
-              title={`${name} · ${score}\u00A0/\u00A0${total}`}
+              title={name}
+              caption={t('score', { score, total })}
               figure={percentText(tally)}
               value={percent / 100}
               tone={STANDING_LOOKS[levelOf(tally)].bar}
@@ -61,5 +60,3 @@ export function SubjectScores({
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: space.sm } });

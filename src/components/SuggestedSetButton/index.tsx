@@ -1,13 +1,17 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import type { PracticePlan } from '../../store/sittings';
-import { TOUCH_TARGET } from '../../theme';
+import { scaled, TOUCH_TARGET } from '../../theme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { SkeletonBlock } from '../Skeleton';
+
+/** So that "8 domande" and "20 domande" line up in a list. */
+const MIN_WIDTH: number = scaled(110);
 
 interface SuggestedSetButtonProps {
   plan: PracticePlan | null;
@@ -25,8 +29,7 @@ export function SuggestedSetButton({
   const { t } = useTranslation('translation', { keyPrefix: 'progress.set' });
   const { startPractice, starting } = useStartPractice();
   const isOnline = useIsOnline();
-  if (!plan)
-    return <SkeletonBlock width={2 * TOUCH_TARGET} height={TOUCH_TARGET} />;
+  if (!plan) return <SkeletonBlock width={MIN_WIDTH} height={TOUCH_TARGET} />;
 
   const count = plan.questionIds.length;
   const size = t('size', { count });
@@ -53,6 +56,9 @@ export function SuggestedSetButton({
       busy={starting}
       disabled={count === 0}
       onPress={start}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: MIN_WIDTH } });

@@ -14,7 +14,7 @@ import { AppText } from '../AppText';
 import { Dot } from './Dot';
 import { AXIS_WIDTH, PLOT_HEIGHT, PLOT_TOP, type Plot } from './layout';
 
-const DATE_WIDTH: number = scaled(48);
+const DATE_WIDTH: number = scaled(52);
 const DATES_HEIGHT: number = scaled(24);
 export const CHART_HEIGHT: number = PLOT_TOP + PLOT_HEIGHT + DATES_HEIGHT;
 

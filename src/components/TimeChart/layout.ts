@@ -8,7 +8,7 @@ const PLOT_INSET: number = scaled(16);
 /** Closer than this, dots would hide the line. */
 const DOTTED_SPACING = 5;
 
-const STEPS: readonly number[] = [5, 10, 20, 25];
+const STEPS: readonly number[] = [10, 20, 25];
 const WIDEST_STEP = 35;
 const MAX_SECTIONS = 4;
 
