@@ -1,11 +1,9 @@
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attempt } from '../../../core/records/attempt';
 import { secondsLeft, secondsPerBlank } from '../../../core/sitting/overview';
 import { useAccount } from '../../hooks/useAccount';
 import { useStoreOnShow } from '../../hooks/useStoreOnShow';
 import { durationText } from '../../utils/durationText';
-import { AppText } from '../AppText';
 
 /** Past this, the odd seconds no longer matter. */
 const LEISURELY_SEC = 5 * 60;
@@ -21,14 +19,11 @@ function paceText(paceSec: number): string {
   return [paceSec, oddSec].filter(Boolean).map(durationText).join(' ');
 }
 
-export function PaceHint({ attempt, blank }: PaceHintProps): ReactElement {
+/** A sentence for an AppText, which alone is redrawn as time passes. */
+export function PaceHint({ attempt, blank }: PaceHintProps): string {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting.summary' });
   const paceSec = useStoreOnShow(useAccount().stopwatch.seconds, seconds =>
     secondsPerBlank(secondsLeft(attempt, seconds[attempt.id] ?? 0), blank),
   );
-  return (
-    <AppText variant="caption" tone="quiet">
-      {paceSec > 0 ? t('pace', { time: paceText(paceSec) }) : t('paceShort')}
-    </AppText>
-  );
+  return paceSec > 0 ? t('pace', { time: paceText(paceSec) }) : t('paceShort');
 }

@@ -22,7 +22,6 @@ export function StartActions({
   const step = useStore(start.store, state => state.step.name);
   const waitSec = useStore(start.store, state => state.waitSec);
   const wasReset = useStore(start.store, state => state.wasReset);
-  const isDue = useStore(start.store, state => state.countdownSec === 0);
   const isOnPhone = useStore(useAccount().papers.store, ({ papers }) =>
     papers.has(simulationId),
   );
@@ -66,11 +65,21 @@ export function StartActions({
         </>
       );
     default:
-      return (
-        <Button
-          disabled
-          label={t(isDue ? 'start.afterDownload' : 'start.byItself')}
-        />
-      );
+      return <StartsByItself start={start} />;
   }
+}
+
+/** Repeats the countdown, whose ring a small phone has by now scrolled away. */
+function StartsByItself({ start }: { start: ExamStart }): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'start' });
+  const leftSec = useStore(start.store, state => state.countdownSec);
+  return leftSec > 0 ? (
+    <Button
+      disabled
+      label={t('byItselfIn', { time: clockText(leftSec) })}
+      aria-label={t('byItself')}
+    />
+  ) : (
+    <Button disabled label={t('afterDownload')} />
+  );
 }

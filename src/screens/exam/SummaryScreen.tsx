@@ -74,9 +74,12 @@ export function SummaryScreen({
       >
         <View style={styles.overview}>
           <SheetLegend counts={counts} />
-          {attempt.kind === 'simulation' && counts.blank > 0 && (
-            <PaceHint attempt={attempt} blank={counts.blank} />
-          )}
+          <AppText variant="caption" tone="quiet">
+            {t('summary.place', { number: attempt.position + 1 })}{' '}
+            {attempt.kind === 'simulation' && counts.blank > 0 && (
+              <PaceHint attempt={attempt} blank={counts.blank} />
+            )}
+          </AppText>
         </View>
         <WrapRow>
           {JUMPS.map(wanted => {
