@@ -23,7 +23,7 @@ export function ZoomableImage({
 }: ZoomableImageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { uri, failed, retry, discard } = useImageFile(url);
+  const { uri, failed, retry, fail } = useImageFile(url);
   const [stage, setStage] = useState<Size>(NO_SIZE);
   const [shape, setShape] = useState<number | null>(null);
   const picture = useMemo(
@@ -61,7 +61,8 @@ export function ZoomableImage({
               // Or zooming would enlarge a copy made for the screen's size.
               allowDownscaling={false}
               onLoad={({ source }) => setShape(source.width / source.height)}
-              onError={discard}
+              // The file stays: at full size a sound one can fail for lack of memory.
+              onError={fail}
               style={StyleSheet.absoluteFill}
             />
           </Animated.View>

@@ -10,11 +10,12 @@ import { emptyTally, scoreOf } from '../../../core/scoring';
 import type { Tint } from '../../theme';
 import { Badge } from '../Badge';
 
-const LOOKS: Record<Outcome, { icon: LucideIcon; tone: Tint }> = {
-  correct: { icon: Check, tone: 'correct' },
-  wrong: { icon: X, tone: 'wrong' },
-  blank: { icon: Minus, tone: 'neutral' },
-};
+export const OUTCOME_LOOKS: Record<Outcome, { icon: LucideIcon; tone: Tint }> =
+  {
+    correct: { icon: Check, tone: 'correct' },
+    wrong: { icon: X, tone: 'wrong' },
+    blank: { icon: Minus, tone: 'neutral' },
+  };
 
 interface OutcomeBadgeProps {
   /** `sealed` stands for any outcome of a question in the running simulation. */
@@ -33,7 +34,7 @@ export function OutcomeBadge({
   const points = scoreOf({ ...emptyTally(), [outcome]: 1 });
   return (
     <Badge
-      {...LOOKS[outcome]}
+      {...OUTCOME_LOOKS[outcome]}
       label={withPoints ? `${name} · ${points > 0 ? '+' : ''}${points}` : name}
     />
   );

@@ -1,6 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { drawAtRandom } from '../../../core/practice/draw';
 import {
   MAX_PRACTICE_QUESTIONS,
   type PracticeFilter,
@@ -32,7 +33,7 @@ export function PractiseThese({
       disabled={count === 0}
       onPress={() =>
         startPractice({
-          questionIds: open.slice(0, count),
+          questionIds: drawAtRandom(open, count, Math.random),
           filter: filter ?? null,
           feedback: 'immediate',
         })

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QuestionStat } from '../../../core/records/attempt';
@@ -26,6 +26,8 @@ interface QuestionRowProps {
   /** One more line about its results. */
   note?: string;
   terms?: Terms;
+  /** Under the note, and withheld with it while the question is sealed. */
+  children?: ReactNode;
 }
 
 /** A question in a list, which opens its detail. */
@@ -35,6 +37,7 @@ export const QuestionRow = memo(function QuestionRow({
   stat,
   note,
   terms,
+  children,
 }: QuestionRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<SignedInNavigation>();
@@ -61,6 +64,7 @@ export const QuestionRow = memo(function QuestionRow({
             {note}
           </AppText>
         )}
+        {!sealed && children}
       </Card>
       <StarButton questionId={questionId} style={styles.star} />
     </View>

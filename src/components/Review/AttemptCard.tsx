@@ -19,6 +19,8 @@ import { Divider } from '../Divider';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface AttemptCardProps {
   attempt: FinishedAttempt;
   title: string;
@@ -46,7 +48,7 @@ export const AttemptCard = memo(function AttemptCard({
         icon={isSimulation ? ClipboardList : Dumbbell}
         iconTone={isSimulation ? 'accent' : 'soft'}
         title={title}
-        subtitle={`${when} · ${lasted}`}
+        subtitle={`${when} · ${lasted.replaceAll(' ', NO_BREAK_SPACE)}`}
         trailing={
           <Badge
             label={attemptScoreText(attempt)}

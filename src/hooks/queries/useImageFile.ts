@@ -7,7 +7,9 @@ export interface ImageFile {
   uri: string | undefined;
   failed: boolean;
   retry(): void;
-  /** Drops a file that will not decode, so that Retry downloads it again. */
+  /** Says that the file could not be drawn. */
+  fail(): void;
+  /** Drops the file as well, so that Retry downloads it again. */
   discard(): void;
 }
 
@@ -23,15 +25,17 @@ export function useImageFile(url: string): ImageFile {
     staleTime: Infinity,
     gcTime: 0,
   });
-  const [discardedAt, setDiscardedAt] = useState<number>();
-  const unusable = isError || discardedAt === dataUpdatedAt;
+  const [failedAt, setFailedAt] = useState<number>();
+  const unusable = isError || failedAt === dataUpdatedAt;
+  const fail = (): void => setFailedAt(dataUpdatedAt);
   return {
     uri: unusable ? undefined : data,
     failed: unusable && !isFetching,
     retry: () => void refetch(),
+    fail,
     discard() {
-      setDiscardedAt(dataUpdatedAt);
-      // A file that cannot be removed is overwritten by the next download.
+      fail();
+      // The cache forgets the file even if the disk keeps it.
       images.discard(url).catch(() => {});
     },
   };
