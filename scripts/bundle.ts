@@ -48,6 +48,15 @@ function refuseUnshippedCode(bundle: string): void {
   }
 }
 
+/** Such a bundle builds and runs, but finds none of its images. */
+function refuseUnresolvedAssets(bundle: string): void {
+  if (/"httpServerLocation": "[^"]*\?/.test(readFileSync(bundle, 'utf8'))) {
+    throw new Error(
+      `${bundle} has unresolved asset paths: metro.config.js must use Expo's transform worker for a release.`,
+    );
+  }
+}
+
 function writeBytecode(bundle: string, bytecode: string): void {
   const flags = ['-w', '-emit-binary', '-O', '-output-source-map'];
   run(hermesc, [...flags, '-out', bytecode, bundle]);
@@ -83,6 +92,7 @@ for (const platform of ['android', 'ios']) {
   rmSync(folder, { recursive: true, force: true });
   writeJavaScript(platform, bundle, assets);
   refuseUnshippedCode(bundle);
+  refuseUnresolvedAssets(bundle);
   writeBytecode(bundle, bytecode);
   printSizes(platform, { bytecode, assets, fonts: 'src/assets/fonts' });
 }
