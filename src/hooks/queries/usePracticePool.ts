@@ -14,6 +14,10 @@ import { useQuestionStats } from './useQuestionStats';
 /** The questions that a practice can start with now; offline, those on the device. */
 export function usePracticePool(): LoadState & {
   pool: IndexEntry[];
+  /** What the pool lacks because the phone is offline. */
+  notOnDevice: IndexEntry[];
+  /** What it lacks because a simulation is running. */
+  sealed: IndexEntry[];
   stats: QuestionStats;
 } {
   const { stats, ...state } = useQuestionStats();
@@ -29,10 +33,18 @@ export function usePracticePool(): LoadState & {
   const isOnDevice = useStoreOnShow(account.texts.store, texts =>
     online ? null : texts.isOnDevice,
   );
-  const pool = useMemo(() => {
+  const supply = useMemo(() => {
     const sealed = new Set(sealedIds);
     const all = practicePool(index, { enrolled, stats, favorites, sealed });
-    return isOnDevice ? all.filter(entry => isOnDevice(entry.id)) : all;
+    if (!isOnDevice) return { pool: all, notOnDevice: [] };
+    return {
+      pool: all.filter(entry => isOnDevice(entry.id)),
+      notOnDevice: all.filter(entry => !isOnDevice(entry.id)),
+    };
   }, [index, enrolled, stats, favorites, sealedIds, isOnDevice]);
-  return { pool, stats, ...state };
+  const sealedEntries = useMemo(
+    () => sealedIds.flatMap(id => index.get(id) ?? []),
+    [sealedIds, index],
+  );
+  return { ...supply, sealed: sealedEntries, stats, ...state };
 }

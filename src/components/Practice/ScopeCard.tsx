@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { chosenTopics, withoutSubject } from '../../../core/practice/scope';
+import { space } from '../../theme';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Card } from '../Card';
+import { Chip, RemovableChip } from '../Chip';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+import { WrapRow } from '../WrapRow';
+import { AvailableCount } from './AvailableCount';
+import { ScopeList, type ScopeProps } from './ScopeList';
+
+const MOST_CHIPS = 4;
+
+/** The chosen subjects and topics, and the sheet that changes them. */
+export function ScopeCard({
+  available,
+  ...scopeProps
+}: ScopeProps & { available: number }): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
+  const {
+    subjects,
+    filter: { scope },
+    onChange,
+  } = scopeProps;
+  const [isChoosing, setChoosing] = useState(false);
+  const chips = subjects.flatMap(subject => {
+    const topics = chosenTopics(scope, subject);
+    if (topics === 'all') return { subject, label: subject.name };
+    return topics.length > 0
+      ? { subject, label: `${subject.name} · ${topics.length}` }
+      : [];
+  });
+  return (
+    <>
+      <Card style={styles.card}>
+        <ListRow
+          title={t('title')}
+          subtitle={scope.length === 0 ? t('every') : undefined}
+          onPress={() => setChoosing(true)}
+        />
+        {chips.length > 0 && (
+          <WrapRow style={styles.chips}>
+            {chips.slice(0, MOST_CHIPS).map(({ subject, label }) => (
+              <RemovableChip
+                key={subject.id}
+                label={label}
+                onPress={() => onChange(withoutSubject(scope, subject))}
+              />
+            ))}
+            {chips.length > MOST_CHIPS && (
+              <Chip
+                label={t('more', { count: chips.length - MOST_CHIPS })}
+                onPress={() => setChoosing(true)}
+              />
+            )}
+          </WrapRow>
+        )}
+      </Card>
+      <Sheet
+        visible={isChoosing}
+        title={t('title')}
+        scroll={false}
+        onClose={() => setChoosing(false)}
+        footer={
+          <>
+            <AvailableCount count={available} />
+            <ButtonRow>
+              <Button
+                variant="outline"
+                label={t('clear')}
+                disabled={scope.length === 0}
+                onPress={() => onChange([])}
+              />
+              <Button label={t('done')} onPress={() => setChoosing(false)} />
+            </ButtonRow>
+          </>
+        }
+      >
+        <ScopeList {...scopeProps} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.gap },
+  chips: { paddingBottom: space.xs },
+});

@@ -1,0 +1,11 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusStrip } from '../StatusStrip';
+
+export function SealedNote(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StatusStrip icon={Lock} tone="card" text={t('practice.sealedNote')} />
+  );
+}
