@@ -73,6 +73,12 @@ describe('a CSV file', () => {
     expect([question.stem, question.options[0]]).toEqual([stem, stem]);
   });
 
+  test('says which columns it did not read', async () => {
+    expect(
+      await desk.done('publish', desk.csv([row(1, { Figura: 'ecg.png' })])),
+    ).toContain('Columns left unread: "Figura".');
+  });
+
   test('numbers rows as Excel does', async () => {
     const text = csvText([
       row(1, { Domanda: 'su\ntre\nrighe' }),
@@ -124,6 +130,11 @@ describe('a CSV file', () => {
       'no key column',
       withStem('X').replace('Corretta', 'Boh'),
       /Row 1: .*no column "Risposta corretta"/,
+    ],
+    [
+      'two columns for the text',
+      csvText([row(1, { Domanda: 1, Testo: 'Quale?' })]),
+      /Row 1: two columns could be "Domanda"/,
     ],
     ['no header', 'uno;due\n', /has no header/],
   ])('with %s is refused with the cause', async (_, content, cause) => {

@@ -4,7 +4,7 @@ interface Column {
   /** As the template has it. */
   title: string;
   isRequired: boolean;
-  /** The headers that it goes by, squeezed. When a sheet has several, the first here wins. */
+  /** The headers that it goes by, squeezed. For an optional column, the first that a sheet has wins. */
   names: string[];
 }
 
@@ -111,8 +111,11 @@ export function readHeader(cells: readonly string[]): Header {
     const name = names.find(candidate => headers.includes(candidate));
     if (name) {
       header.columns.set(field, headers.indexOf(name));
-      if (headers.indexOf(name) !== headers.lastIndexOf(name))
-        header.repeated.push(title);
+      // With both "Domanda" and "Testo", either could be the question.
+      const rivals = headers.filter(other =>
+        isRequired ? names.includes(other) : other === name,
+      );
+      if (rivals.length > 1) header.repeated.push(title);
     } else if (isRequired) {
       header.missing.push(title);
     }

@@ -27,9 +27,15 @@ function rowsBelow(
   for (const title of repeated)
     findings.problem(
       headerRow.place,
-      `the header has the column "${title}" twice.`,
+      `two columns could be "${title}". Rename the one that is not.`,
     );
   if (missing.length + repeated.length > 0) return [];
+
+  const used = new Set(columns.values());
+  const ignored = titles.filter((title, i) => title && !used.has(i));
+  if (ignored.length > 0) {
+    findings.note(`Columns left unread: ${ignored.map(quoted).join(', ')}.`);
+  }
 
   return table.rows
     .slice(table.rows.indexOf(headerRow) + 1)
