@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IllustrationName } from '../../assets/illustrations';
 import { space } from '../../theme';
 import { AppText } from '../AppText';
@@ -13,7 +12,7 @@ const MIN_HEIGHT_FOR_PICTURE = 700;
 
 /** On a short phone the picture gives way, so that the form's button is in view. */
 export function useRoomForPicture(): boolean {
-  return useSafeAreaFrame().height >= MIN_HEIGHT_FOR_PICTURE;
+  return useWindowDimensions().height >= MIN_HEIGHT_FOR_PICTURE;
 }
 
 interface FormPageProps {
