@@ -18,6 +18,12 @@ body {
   height: 100%;
 }
 
+/* A covered screen keeps its size, as on a phone, or its list would lose its place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .day-picker {
   display: grid;
   grid-template-columns: 1fr 1fr;
