@@ -39,7 +39,6 @@ async function beginFullExam(api: Api, right: number, wrong: number) {
 
 test('a locked simulation explains itself, and opens only after enrolment', async ({
   page,
-  phone,
   api,
   user,
   school,
@@ -53,17 +52,20 @@ test('a locked simulation explains itself, and opens only after enrolment', asyn
     page.getByRole('heading', { name: 'Solo per gli iscritti' }),
   ).toBeVisible();
   await expect(page.getByText(user.email)).toBeVisible();
-  await expect(button(page, 'Conferma l’e-mail')).toBeVisible();
   await expect(page.getByLabel('Password della prova')).toHaveCount(0);
   expect(await api.listAttemptChanges(0, 50)).toEqual([]);
 
+  const profileFetched = page.waitForResponse('**/profile');
+  await button(page, 'Conferma l’e-mail').click();
+  await profileFetched;
+  await expect(page.getByLabel('Codice', { exact: true })).toBeAttached();
+  await button(page, 'Indietro').click();
+
   await school.admit(user.email);
-  await phone.reopen();
-  await expect(simulationRow(phone.page, title)).not.toContainText(
-    'Solo iscritti',
-  );
-  await simulationRow(phone.page, title).click();
-  await expect(phone.page.getByLabel('Password della prova')).toBeVisible();
+  await simulationRow(page, title).click();
+  await expect(simulationRow(page, title)).not.toContainText('Solo iscritti');
+  await simulationRow(page, title).click();
+  await expect(page.getByLabel('Password della prova')).toBeVisible();
 });
 
 test('a paper is available offline only with every image', async ({

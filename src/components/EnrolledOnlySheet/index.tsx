@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../../hooks/queries/useProfile';
+import { usePull } from '../../hooks/queries/usePull';
+import { useAccount } from '../../hooks/useAccount';
 import type { SignedInNavigation } from '../../navigation/routes';
+import { showNotice } from '../../store/notice';
 import { paletteStyles, radius, space } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -20,6 +23,22 @@ export function EnrolledOnlySheet({
   const styles = useStyles();
   const navigation = useNavigation<SignedInNavigation>();
   const { email, emailConfirmed } = useProfile();
+  const { profile } = useAccount();
+  const { refetch } = usePull('profile');
+
+  // The school may have enrolled this address since the phone last asked.
+  useEffect(() => {
+    if (visible) void refetch();
+  }, [visible, refetch]);
+  useEffect(
+    () =>
+      profile.store.subscribe((now, before) => {
+        if (!visible || !now.enrolled || before.enrolled) return;
+        onClose();
+        showNotice(t('enrolled'), 'correct');
+      }),
+    [profile, visible, onClose, t],
+  );
 
   function confirmEmail(): void {
     onClose();

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EnrolledOnlySheet } from '../../components/EnrolledOnlySheet';
 import { LeadCards } from '../../components/Home/LeadCards';
@@ -44,6 +45,16 @@ export function SimulationsScreen(): ReactElement {
   const examIds = useRunningIds('simulation');
   const practiceIds = useRunningIds('practice');
   const [lockExplained, setLockExplained] = useState(false);
+  const list = useRef<FlashListRef<ListedSimulation>>(null);
+  const examRunning = examIds.length > 0;
+
+  // An exam begun far down the list would leave its Resume out of sight.
+  useFocusEffect(
+    useCallback(() => {
+      if (examRunning)
+        list.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [examRunning]),
+  );
 
   const open = useCallback(
     ({ simulation: { id, locked }, runningId }: ListedSimulation): void => {
@@ -73,6 +84,7 @@ export function SimulationsScreen(): ReactElement {
       }
     >
       <PageList
+        ref={list}
         {...usePullToRefresh(refresh)}
         data={simulations.list}
         keyExtractor={({ simulation }) => simulation.id}
@@ -97,7 +109,7 @@ export function SimulationsScreen(): ReactElement {
               <LeadCards
                 history={history}
                 goals={goals}
-                examRunning={examIds.length > 0}
+                examRunning={examRunning}
               />
             )}
             {practiceIds.map(resumeCard)}
