@@ -1,6 +1,6 @@
 import type { Attempt } from '../records/attempt';
 import type { QuestionIndex } from '../records/content';
-import { emptyTally, outcomeOf, type Tally } from '../scoring';
+import { emptyTally, outcomeOf, questionCountOf, type Tally } from '../scoring';
 
 export interface TimeSpent {
   spentMs: number;
@@ -67,13 +67,41 @@ function scan(attempt: Attempt, index: QuestionIndex): Breakdown {
 }
 
 // Attempts and indexes are replaced, never changed, so identity is a safe key.
-const scanned = new WeakMap<QuestionIndex, WeakMap<Attempt, Breakdown>>();
+const scanned = new WeakMap<
+  Attempt,
+  { index: QuestionIndex; breakdown: Breakdown }
+>();
+const compared = new WeakMap<
+  QuestionIndex,
+  { index: QuestionIndex; onlyAdds: boolean }
+>();
 
-/** An attempt by subject, worked out once. A question that the index lacks is left out. */
+/** As when a new paper is downloaded: no question that was known has changed. */
+function onlyAddsTo(earlier: QuestionIndex, index: QuestionIndex): boolean {
+  const last = compared.get(earlier);
+  if (last?.index === index) return last.onlyAdds;
+  const onlyAdds = [...earlier.values()].every(
+    entry => index.get(entry.id) === entry,
+  );
+  compared.set(earlier, { index, onlyAdds });
+  return onlyAdds;
+}
+
+/** False while the index lacks some of the attempt's questions, which are left out. */
+export function coversAttempt({ tally }: Breakdown, attempt: Attempt): boolean {
+  return questionCountOf(tally) === attempt.questionIds.length;
+}
+
+/** An attempt by subject, worked out once. */
 export function breakdownOf(attempt: Attempt, index: QuestionIndex): Breakdown {
-  let known = scanned.get(index);
-  if (!known) scanned.set(index, (known = new WeakMap()));
-  let breakdown = known.get(attempt);
-  if (!breakdown) known.set(attempt, (breakdown = scan(attempt, index)));
+  const last = scanned.get(attempt);
+  if (last?.index === index) return last.breakdown;
+  const breakdown =
+    last &&
+    coversAttempt(last.breakdown, attempt) &&
+    onlyAddsTo(last.index, index)
+      ? last.breakdown
+      : scan(attempt, index);
+  scanned.set(attempt, { index, breakdown });
   return breakdown;
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { breakdownOf } from '../../../core/analysis/breakdown';
+import { breakdownOf, coversAttempt } from '../../../core/analysis/breakdown';
 import type { Attempt } from '../../../core/records/attempt';
-import { questionCountOf } from '../../../core/scoring';
 import { allLoaded } from '../../hooks/queries/loadState';
 import { useQuestionIndex } from '../../hooks/queries/useQuestionIndex';
 import { useSubjects } from '../../hooks/queries/useSubjects';
@@ -24,8 +23,7 @@ export function ResultReport({ attempt }: { attempt: Attempt }): ReactElement {
   const { index, ...keys } = useQuestionIndex();
   const load = allLoaded(keys, useSubjects());
   const breakdown = breakdownOf(attempt, index);
-  const hasAllKeys =
-    questionCountOf(breakdown.tally) === attempt.questionIds.length;
+  const hasAllKeys = coversAttempt(breakdown, attempt);
   const openReview = (subjectId: string): void =>
     navigation.navigate('AttemptReview', { attemptId: attempt.id, subjectId });
 
