@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space, type Tone } from '../../theme';
 import { AppText } from '../AppText';
+import { FigureLine } from '../FigureLine';
 import { Icon } from '../Icon';
 import { Meter } from '../Meter';
 import { Tappable } from '../Tappable';
@@ -40,18 +41,12 @@ export function MeterRow({
       style={[styles.row, style]}
       {...frameProps}
     >
-      <View style={styles.line}>
-        <AppText style={styles.title}>{title}</AppText>
+      <FigureLine title={title}>
         {figureIcon && <Icon icon={figureIcon} size={16} tone={figureTone} />}
-        <AppText
-          variant="bodyStrong"
-          tone={figureTone}
-          align="right"
-          style={styles.figure}
-        >
+        <AppText variant="bodyStrong" tone={figureTone}>
           {figure}
         </AppText>
-      </View>
+      </FigureLine>
       <Meter value={value} tone={tone} />
       {!!caption && (
         <AppText variant="caption" tone="quiet">
@@ -64,7 +59,4 @@ export function MeterRow({
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  title: { flex: 1 },
-  figure: { maxWidth: '50%' },
 });

@@ -21,6 +21,7 @@ import {
 } from '../../utils/tallyText';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { FigureLine } from '../FigureLine';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { AccuracyBars, BAR_THICKNESS } from './AccuracyBars';
@@ -95,8 +96,7 @@ export function AccuracyChart({
             onPress={() => onOpen(subjectId)}
             style={styles.row}
           >
-            <View style={styles.line}>
-              <AppText style={styles.name}>{subjectName(subjectId)}</AppText>
+            <FigureLine title={subjectName(subjectId)}>
               {trend && (
                 <Icon
                   icon={TREND_LOOKS[trend.direction].icon}
@@ -107,7 +107,7 @@ export function AccuracyChart({
               <AppText variant={isJudged ? 'bodyStrong' : 'small'} tone={tone}>
                 {isJudged ? percentText(tally) : shareText(tally)}
               </AppText>
-            </View>
+            </FigureLine>
             <View style={styles.track} />
           </Tappable>
         ))}
@@ -122,8 +122,6 @@ export function AccuracyChart({
 const useStyles = paletteStyles(palette => ({
   card: { gap: 0 },
   row: { justifyContent: 'flex-end', gap: space.xs, paddingTop: space.gap },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { flex: 1 },
   track: {
     height: BAR_THICKNESS,
     borderRadius: radius.pill,

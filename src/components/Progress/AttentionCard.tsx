@@ -2,6 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { needingAttention } from '../../../core/practice/lists';
+import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
 import { useQuestionStats } from '../../hooks/queries/useQuestionStats';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
@@ -15,9 +17,10 @@ export function AttentionCard({
     keyPrefix: 'progress.attention',
   });
   const { stats } = useQuestionStats();
+  const sealed = useSealedQuestionIds();
   const count = useMemo(
-    () => [...stats.values()].filter(stat => stat.needsAttention).length,
-    [stats],
+    () => needingAttention(stats, sealed).length,
+    [stats, sealed],
   );
   return (
     <Card onPress={onOpen}>

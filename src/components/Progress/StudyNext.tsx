@@ -16,6 +16,7 @@ import { percentText, shareText } from '../../utils/tallyText';
 import { AppText } from '../AppText';
 import { HeroCard } from '../Card';
 import { Divider } from '../Divider';
+import { FigureLine } from '../FigureLine';
 import { Icon } from '../Icon';
 import { SuggestedSetButton } from '../SuggestedSetButton';
 import { Tappable } from '../Tappable';
@@ -84,18 +85,12 @@ export function StudyNext({
                 onPress={() => onOpen(advice.subjectId)}
                 style={styles.row}
               >
-                <AppText style={styles.name}>
-                  {subjectName(advice.subjectId)}
-                </AppText>
-                <AppText
-                  variant="bodyStrong"
-                  tone="accentText"
-                  align="right"
-                  style={styles.figure}
-                >
-                  {figureText(t, advice, first)}
-                </AppText>
-                <Icon icon={ChevronRight} size={18} tone="accentText" />
+                <FigureLine title={subjectName(advice.subjectId)}>
+                  <AppText variant="bodyStrong" tone="accentText">
+                    {figureText(t, advice, first)}
+                  </AppText>
+                  <Icon icon={ChevronRight} size={18} tone="accentText" />
+                </FigureLine>
               </Tappable>
             </Fragment>
           ))}
@@ -108,12 +103,5 @@ export function StudyNext({
 const styles = StyleSheet.create({
   lead: { gap: space.xs },
   others: { marginTop: -space.xs, marginBottom: -space.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.sm,
-  },
-  name: { flex: 1 },
-  figure: { maxWidth: '45%' },
+  row: { justifyContent: 'center', paddingVertical: space.sm },
 });

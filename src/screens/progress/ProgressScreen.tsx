@@ -20,12 +20,14 @@ import { ProgressReport } from '../../components/Progress/ProgressReport';
 import { Segmented } from '../../components/Segmented';
 import { TopBar } from '../../components/TopBar';
 import { useHistoryFilter, useProgress } from '../../hooks/useProgress';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { SignedInNavigation } from '../../navigation/routes';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'progress' });
   const navigation = useNavigation<SignedInNavigation>();
   const { progress, ...load } = useProgress();
+  const pull = usePullToRefresh(load.refresh);
   const [filter, setFilter] = useHistoryFilter();
   const [sheet, setSheet] = useState<'kind' | 'method' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -98,6 +100,7 @@ export function ProgressScreen(): ReactElement {
 
   return (
     <Page
+      {...pull}
       topBar={<TopBar variant="large" title={t('title')} actions={actions} />}
     >
       {content()}
