@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -9,6 +9,8 @@ import { SheetCell } from './SheetCell';
 const GAP: number = scaled(6);
 /** Three digits and their margins, at the usual text size. */
 const NUMBER_WIDTH = 34;
+/** The screen opens with these, and draws the rest as it slides in. */
+const FIRST_CELLS = 42;
 
 interface SheetGridProps {
   attempt: Attempt;
@@ -30,12 +32,14 @@ export function SheetGrid({ attempt, onOpen }: SheetGridProps): ReactElement {
   const columns = Math.floor((width + GAP) / (smallest + GAP));
   const pitch = Math.floor((width + GAP) / columns);
 
+  const drawn = useDeferredValue(attempt.answers.length, FIRST_CELLS);
+
   return (
     <View
       // A spare point, or rounding to pixels could wrap each row's last cell.
       style={[styles.grid, { width: columns * pitch - GAP + 1 }]}
     >
-      {attempt.answers.map((answer, position) => {
+      {attempt.answers.slice(0, drawn).map((answer, position) => {
         const answered = answer !== null;
         const marked = attempt.marked[position] ?? false;
         const current = position === attempt.position;

@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Attempt } from '../../../core/records/attempt';
@@ -23,8 +23,6 @@ interface SittingTimerProps {
   compact?: boolean;
 }
 
-const StillIcon = memo(Icon);
-
 /** Counts down in a simulation, and up in a practice. */
 export function SittingTimer({
   attempt,
@@ -45,11 +43,7 @@ export function SittingTimer({
       style={[styles.pill, isEnding && styles.ending]}
     >
       {!compact && (
-        <StillIcon
-          icon={isEnding ? AlarmClock : Timer}
-          size={17}
-          tone="onMain"
-        />
+        <Icon icon={isEnding ? AlarmClock : Timer} size={17} tone="onMain" />
       )}
       <AppText
         aria-hidden

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { scaled, usePalette, type Tone } from '../../theme';
 
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Decoration only: the text or the control around it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   tone = 'text',
@@ -28,4 +28,4 @@ export function Icon({
       />
     </View>
   );
-}
+});
