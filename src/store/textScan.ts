@@ -4,6 +4,8 @@ import type { QuestionTexts } from './questionTexts';
 
 /** A tap waits no longer than this for the scan. */
 const SLICE_MS = 12;
+/** Enough for a screenful of any common word, which then shows sooner. */
+const FIRST_SLICE_MS = 3;
 const QUESTIONS_PER_READ = 100;
 
 export interface TextQuery {
@@ -30,10 +32,10 @@ export function scanTexts(
   let readUpTo = 0;
   let stopped = false;
 
-  function scanSlice(): void {
+  function scanSlice(sliceMs: number): void {
     if (stopped) return;
     const { peek, isOnDevice } = texts.store.getState();
-    const deadline = clock.now() + SLICE_MS;
+    const deadline = clock.now() + sliceMs;
     let reading: Promise<void> | undefined;
     for (let id = ids[next]; id && clock.now() < deadline; id = ids[++next]) {
       const question = peek(id);
@@ -52,10 +54,10 @@ export function scanTexts(
   }
 
   function scanLater(): void {
-    clock.schedule(scanSlice, 0);
+    clock.schedule(() => scanSlice(SLICE_MS), 0);
   }
 
-  scanSlice();
+  scanSlice(FIRST_SLICE_MS);
   return () => {
     stopped = true;
   };

@@ -106,7 +106,9 @@ test('mid-exam, neither Search, Favorites nor Review gives a key away', async ({
     ).toBeVisible();
     for (let i = 0; i < screens; i++) {
       await expect(
-        shown(/Risposta corretta|Spiegazione|Errata|Sbagliata/),
+        shown(
+          /Risposta corretta|Spiegazione|Errata|Sbagliata|La tua risposta|Hai risposto/,
+        ),
       ).toHaveCount(0);
       await button(page, 'Indietro').click();
     }

@@ -47,7 +47,8 @@ export const QuestionView = memo(function QuestionView({
           onStrike={onStrike}
         />
       ) : (
-        <ReviewedOptions {...options} />
+        // Beside that attempt's score, even the earlier answer could tell the key.
+        <ReviewedOptions {...options} answer={sealed ? null : answer} />
       )}
       {revealed && sealed && <SealedNote />}
       {keyShown && question.commentary.trim() !== '' && (

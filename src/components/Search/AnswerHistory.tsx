@@ -42,7 +42,7 @@ export function AnswerHistory({
             <ListRow
               title={titleOf(attempt)}
               subtitle={
-                answer === null
+                answer === null || sealed
                   ? when
                   : `${when}\n${t('answered', { letter: OPTION_LETTERS[answer] })}`
               }
