@@ -10,11 +10,9 @@ import {
   type SourceCounts,
   type TopicCounts,
 } from '../../core/practice/filter';
-import type { LoadState } from './queries/loadState';
+import { allLoaded, type LoadState } from './queries/loadState';
+import { useFavorites } from './queries/useFavorites';
 import { usePracticePool } from './queries/usePracticePool';
-import { usePull } from './queries/usePull';
-import { useAccount } from './useAccount';
-import { useStoreOnShow } from './useStoreOnShow';
 
 interface PracticeOffer extends LoadState {
   byTopic: TopicCounts;
@@ -27,9 +25,8 @@ interface PracticeOffer extends LoadState {
 
 /** What there is to practise under a filter. */
 export function usePracticeOffer(filter: PoolFilter): PracticeOffer {
-  const { pool, notOnDevice, sealed, stats, ...state } = usePracticePool();
-  const favorites = useStoreOnShow(useAccount().favorites.store, all => all);
-  usePull('favorites');
+  const { pool, notOnDevice, sealed, stats, ...poolState } = usePracticePool();
+  const { favorites, ...favoritesState } = useFavorites();
 
   const past = useMemo(() => ({ stats, favorites }), [stats, favorites]);
   const byTopic = useMemo(() => countByTopic(pool, past), [pool, past]);
@@ -50,5 +47,11 @@ export function usePracticeOffer(filter: PoolFilter): PracticeOffer {
     return drawAtRandom(matching, count, Math.random).map(({ id }) => id);
   }
 
-  return { ...state, byTopic, bySource, shortage, draw };
+  return {
+    ...allLoaded(poolState, favoritesState),
+    byTopic,
+    bySource,
+    shortage,
+    draw,
+  };
 }

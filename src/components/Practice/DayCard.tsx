@@ -64,7 +64,7 @@ export function DayCard({
               {(['wrong', 'blank'] as const)
                 .filter(outcome => mistakes[outcome] > 0)
                 .map(outcome => t(outcome, { count: mistakes[outcome] }))
-                .join(' · ')}
+                .join(', ')}
             </AppText>
           </View>
         </Tappable>

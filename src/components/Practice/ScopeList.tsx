@@ -1,9 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { PoolFilter, TopicCounts } from '../../../core/practice/filter';
 import {
   chosenTopics,
@@ -13,11 +17,9 @@ import {
 } from '../../../core/practice/scope';
 import type { Subject, Topic } from '../../../core/records/content';
 import { useToggledSet } from '../../hooks/useToggledSet';
-import { space, TOUCH_TARGET } from '../../theme';
-import { CheckRow } from '../ChoiceRow';
 import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
+import { SubjectCheck, TopicCheck } from './ScopeCheck';
 import { scopeRowFinder, type ScopeRow } from './scopeRows';
 
 export interface ScopeProps {
@@ -43,56 +45,41 @@ export function ScopeList({
     () => findRows(query, openIds),
     [findRows, query, openIds],
   );
-  const isSearching = query.trim() !== '';
-  const countOf = (subject: Subject, topic: Topic): number =>
-    byTopic.get(subject.id)?.get(topic.id)?.[source] ?? 0;
 
-  function drawSubject(subject: Subject): ReactElement {
-    const chosen = chosenTopics(scope, subject);
-    const some = chosen === 'all' ? 0 : chosen.length;
-    const isOpen = openIds.has(subject.id);
-    return (
-      <View style={styles.subject}>
-        <CheckRow
-          label={subject.name}
-          detail={
-            some > 0
-              ? t('practice.scope.someTopics', {
-                  count: some,
-                  total: subject.topics.length,
-                })
-              : undefined
-          }
-          figure={subject.topics.reduce(
-            (sum, topic) => sum + countOf(subject, topic),
-            0,
-          )}
-          checked={some > 0 ? 'mixed' : chosen === 'all'}
-          onPress={() => onChange(toggleSubject(scope, subject))}
-          style={styles.fill}
-        />
-        {!isSearching && (
-          <IconButton
-            icon={isOpen ? ChevronUp : ChevronDown}
-            size={20}
-            label={t('practice.scope.topicsOf', { name: subject.name })}
-            aria-expanded={isOpen}
-            onPress={() => toggleOpen(subject.id)}
-          />
-        )}
-      </View>
+  // One handler for every render, so that a tick redraws only the rows that it changes.
+  const latest = useRef({ scope, onChange });
+  useLayoutEffect(() => {
+    latest.current = { scope, onChange };
+  });
+  const toggle = useCallback((subject: Subject, topic?: Topic) => {
+    const before = latest.current.scope;
+    latest.current.onChange(
+      topic
+        ? toggleTopic(before, subject, topic.id)
+        : toggleSubject(before, subject),
     );
-  }
+  }, []);
 
-  function drawTopic(subject: Subject, topic: Topic): ReactElement {
+  function drawRow({ subject, topic }: ScopeRow): ReactElement {
     const chosen = chosenTopics(scope, subject);
-    return (
-      <CheckRow
-        label={topic.name}
-        figure={countOf(subject, topic)}
+    const counts = byTopic.get(subject.id);
+    const questions = (topic ? [topic] : subject.topics).reduce(
+      (sum, { id }) => sum + (counts?.get(id)?.[source] ?? 0),
+      0,
+    );
+    const check = { subject, questions, onToggle: toggle };
+    return topic ? (
+      <TopicCheck
+        {...check}
+        topic={topic}
         checked={chosen === 'all' || chosen.includes(topic.id)}
-        onPress={() => onChange(toggleTopic(scope, subject, topic.id))}
-        style={[styles.topic, !isSearching && styles.clearOfChevrons]}
+      />
+    ) : (
+      <SubjectCheck
+        {...check}
+        chosenTopics={chosen === 'all' ? chosen : chosen.length}
+        isOpen={query.trim() ? undefined : openIds.has(subject.id)}
+        onToggleOpen={toggleOpen}
       />
     );
   }
@@ -114,9 +101,7 @@ export function ScopeList({
           `${subject.id}/${topic?.id ?? ''}`
         }
         getItemType={({ topic }) => (topic ? 'topic' : 'subject')}
-        renderItem={({ item: { subject, topic } }) =>
-          topic ? drawTopic(subject, topic) : drawSubject(subject)
-        }
+        renderItem={({ item }) => drawRow(item)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
@@ -131,10 +116,3 @@ export function ScopeList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  subject: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
-  topic: { marginLeft: space.lg },
-  clearOfChevrons: { marginRight: TOUCH_TARGET },
-});

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import type { Favorite } from '../../../core/records/favorite';
 import { useAccount } from '../useAccount';
 import { useRuntime } from '../useRuntime';
+import { useStoreOnShow } from '../useStoreOnShow';
 import { useLoadState, type LoadState } from './loadState';
 import { usePull } from './usePull';
 
@@ -9,7 +10,7 @@ import { usePull } from './usePull';
 export function useFavorites(): LoadState & {
   favorites: ReadonlyMap<string, Favorite>;
 } {
-  const favorites = useStore(useAccount().favorites.store);
+  const favorites = useStoreOnShow(useAccount().favorites.store, all => all);
   const query = usePull('favorites');
   return {
     favorites,

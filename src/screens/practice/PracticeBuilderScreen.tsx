@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { recordedFilter } from '../../../core/practice/filter';
 import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
+import { BuilderTopBar } from '../../components/Practice/BuilderTopBar';
 import { CountCard } from '../../components/Practice/CountCard';
 import { FeedbackCard } from '../../components/Practice/FeedbackCard';
 import { OpenPractices } from '../../components/Practice/OpenPractices';
@@ -13,7 +11,6 @@ import { ScopeCard } from '../../components/Practice/ScopeCard';
 import { SourceTiles } from '../../components/Practice/SourceTiles';
 import { StartBar } from '../../components/Practice/StartBar';
 import { NotReady } from '../../components/Progress/NotReady';
-import { TopBar } from '../../components/TopBar';
 import { allLoaded } from '../../hooks/queries/loadState';
 import { useSubjects } from '../../hooks/queries/useSubjects';
 import { usePracticeChoices } from '../../hooks/usePracticeChoices';
@@ -21,11 +18,9 @@ import { usePracticeOffer } from '../../hooks/usePracticeOffer';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useStartPractice } from '../../hooks/useStartPractice';
-import type { SignedInNavigation } from '../../navigation/routes';
 
 export function PracticeBuilderScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<SignedInNavigation>();
   const isOnline = useIsOnline();
   const syllabus = useSubjects();
   const { filter, changeFilter, feedback, setFeedback, count } =
@@ -39,19 +34,7 @@ export function PracticeBuilderScreen(): ReactElement {
   return (
     <Page
       {...usePullToRefresh(state.refresh)}
-      topBar={
-        <TopBar
-          variant="large"
-          title={t('practice.title')}
-          actions={
-            <IconButton
-              icon={Search}
-              label={t('common.search')}
-              onPress={() => navigation.navigate('Search')}
-            />
-          }
-        />
-      }
+      topBar={<BuilderTopBar />}
       footer={
         isReady && (
           <StartBar
