@@ -4,6 +4,7 @@ const expo = require('expo/metro-config');
 
 const bareConfig = reactNative.getDefaultConfig(__dirname);
 const expoConfig = expo.getDefaultConfig(__dirname);
+const isRelease = process.env.NODE_ENV === 'production';
 
 const everythingIn = folder =>
   new RegExp(
@@ -36,9 +37,9 @@ module.exports = reactNative.mergeConfig(bareConfig, expoConfig, {
     ],
     resolveRequest,
   },
-  // Expo's worker packs source maps in a form that only Expo's own CLI reads,
-  // which would break Fast Refresh and stack traces under React Native's.
-  transformerPath: bareConfig.transformerPath,
+  // Each worker suits one CLI. Releases go through Expo's, whose asset paths only
+  // its own worker resolves. React Native's cannot read that worker's source maps.
+  transformerPath: (isRelease ? expoConfig : bareConfig).transformerPath,
   transformer: {
     // Inline requires: a module runs when first used, so launch pays for one screen.
     getTransformOptions: bareConfig.transformer.getTransformOptions,
