@@ -40,6 +40,8 @@ export class FakeFolder implements FileFolder {
   readonly downloaded: string[] = [];
   readonly failingUrls = new Set<string>();
   fileBytes = 1000;
+  /** What the app last opened it as. */
+  name?: string;
 
   list = async () => [...this.files.values()];
   uriOf = async (name: string) => `file:///images/${name}`;

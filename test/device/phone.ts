@@ -80,7 +80,7 @@ export class Phone {
           this.storages.set(name, new FakeStorage());
         return mortal(this.storages.get(name));
       },
-      openFolder: () => mortal(this.folder),
+      openFolder: name => mortal(Object.assign(this.folder, { name })),
       watchNetwork: listener => {
         (this.reportNetwork = listener)(!this.network.offline);
         return () => {};
