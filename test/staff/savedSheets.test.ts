@@ -1,7 +1,7 @@
-import { truncateSync } from 'node:fs';
+import { readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { stringify } from 'csv-stringify/sync';
-import { zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { readWorkbook } from '../../server/staff/files/readWorkbook';
 import { csvText, row, rows, setUpDesk } from './staffDesk';
@@ -75,8 +75,25 @@ describe('a CSV file', () => {
 
   test('says which columns it did not read', async () => {
     expect(
-      await desk.done('publish', desk.csv([row(1, { Figura: 'ecg.png' })])),
-    ).toContain('Columns left unread: "Figura".');
+      await desk.done('publish', desk.csv([row(1, { Allegato: 'ecg.png' })])),
+    ).toContain('Columns left unread: "Allegato".');
+  });
+
+  test.each([
+    'ID;Materia;Quesito;Opzione 1;Opzione 2;Opzione 3;Opzione 4;Opzione 5;Esatta;Autore;Fonte',
+    'Cod.;Materia;Domanda;Risp. A;Risp. B;Risp. C;Risp. D;Risp. E;Risp. esatta;Autore;Fonte',
+    'Codice;Materia;Domanda;A);B);C);D);E);Risposta corretta;Categoria;Soluzione',
+  ])('is read under %s', async header => {
+    const text = `${header}\nq1;Cardiologia;Quale?;1;2;3;4;5; b) ;Casi;Due`;
+    await desk.done('publish', desk.file('a.csv', text));
+    expect(await desk.questions()).toMatchObject([
+      {
+        id: 'q1',
+        subjectId: 'cardiologia',
+        options: [...'12345'],
+        correctIndex: 1,
+      },
+    ]);
   });
 
   test('numbers rows as Excel does', async () => {
@@ -136,6 +153,11 @@ describe('a CSV file', () => {
       csvText([row(1, { Domanda: 1, Testo: 'Quale?' })]),
       /Row 1: two columns could be "Domanda"/,
     ],
+    [
+      'a titre that became a time',
+      csvText([row(1, { A: '01:40' })]),
+      /Row 2: .*Excel's rewriting/,
+    ],
     ['no header', 'uno;due\n', /has no header/],
   ])('with %s is refused with the cause', async (_, content, cause) => {
     expect(await desk.refused('publish', desk.file('a.csv', content))).toMatch(
@@ -194,6 +216,49 @@ describe('a workbook', () => {
     expect(problems).toMatch(
       /Row 3: .*"A" was turned into a date.*\nRow 4: .*Excel's rewriting.*\nRow 5: .*#NAME\?.*\n3 problems/,
     );
+  });
+
+  test('does not bring struck-through words back', async () => {
+    const richText = [
+      { text: 'Quale ' },
+      { text: 'non ', font: { strike: true } },
+      { text: 'è vera?' },
+    ];
+    expect(
+      await desk.refused(
+        'publish',
+        await desk.xlsx([row(1, { Domanda: { richText } })]),
+      ),
+    ).toMatch(/Row 2: .*"Domanda" has text that is struck through/);
+  });
+
+  test('is read under a header two rows high', async () => {
+    const path = await desk.xlsx(rows(2), sheet => {
+      sheet.insertRow(1, Object.keys(row(1)).fill('Risposte', 3, 8));
+      for (const range of ['A1:A2', 'B1:B2', 'C1:C2', 'D1:H1', 'I1:I2'])
+        sheet.mergeCells(range);
+    });
+    expect(await desk.done('publish', path)).toContain('Questions: 2 added');
+  });
+
+  test('is read with a note and a table linked by absolute paths, as openpyxl links them', async () => {
+    const path = await desk.xlsx(rows(2), sheet => {
+      sheet.getCell('C2').note = 'Da rivedere';
+      sheet.addTable({
+        name: 'Autori',
+        ref: 'K1',
+        columns: [{ name: 'Autore' }],
+        rows: [['AR']],
+      });
+    });
+    const parts = unzipSync(readFileSync(path));
+    const links = 'xl/worksheets/_rels/sheet1.xml.rels';
+    parts[links] = Buffer.from(
+      strFromU8(parts[links]).replaceAll('"../', '"/xl/'),
+    );
+    expect(
+      await desk.done('publish', desk.file('script.xlsx', zipSync(parts))),
+    ).toContain('Questions: 2 added');
   });
 
   test('reads merged subjects, and every sheet with a header', async () => {

@@ -26,6 +26,12 @@ function runText({ text, font }: RichText): string {
 
 function readRuns(runs: readonly RichText[]): CellReading {
   const written = runs.filter(run => run.text);
+  // Phones show plain text, in which a cancelled "non" would count again.
+  if (written.some(({ text, font }) => font?.strike && text.trim()))
+    return {
+      fault:
+        'has text that is struck through. Delete that text, or take the line off it.',
+    };
   return written.some(
     ({ text, font }) => font?.name === 'Symbol' && /[a-z£³\p{Co}]/iu.test(text),
   )

@@ -1,44 +1,43 @@
 import { Workbook } from 'exceljs';
-import { unzipSync } from 'fflate';
-import JSZip from 'jszip';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { StaffError } from '../findings';
 import { MAX_FILE_MB, MAX_UNPACKED_WORKBOOK_MB, MEGABYTE } from '../limits';
 import { readBytes } from './readBytes';
 
-const WORKBOOK_PART = 'xl/workbook.xml';
+// None of these holds a question. exceljs lists every cell of a range, which takes
+// gigabytes for whole columns, and throws on notes and tables that Excel did not write.
+const UNREAD_NODES = ['dataValidations', 'tableParts'];
+const NAMES_AND_NOTES =
+  /<definedNames>.*<\/definedNames>|<Relationship [^>]*\/comments"[^>]*\/>/gs;
 
-function unpackedSize(bytes: Buffer): number {
+function unpack(bytes: Buffer, path: string): Unzipped {
   let size = 0;
-  unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter({ originalSize }) {
       size += originalSize;
-      return false;
-    },
-  });
-  return size;
-}
-
-/** exceljs lists every cell of a range, so a filter or a drop-down on whole columns would take gigabytes. */
-async function loadWithoutRanges(bytes: Buffer): Promise<Workbook> {
-  const zip = await JSZip.loadAsync(bytes);
-  const xml = await zip.file(WORKBOOK_PART)?.async('string');
-  if (!xml) throw new Error(`No ${WORKBOOK_PART}`);
-  zip.file(WORKBOOK_PART, xml.replace(/<definedNames>.*<\/definedNames>/s, ''));
-  return new Workbook().xlsx.load(
-    await zip.generateAsync({ type: 'arraybuffer', compression: 'DEFLATE' }),
-    { ignoreNodes: ['dataValidations'] },
-  );
-}
-
-export async function openWorkbook(path: string): Promise<Workbook> {
-  try {
-    const bytes = await readBytes(path, MAX_FILE_MB);
-    if (unpackedSize(bytes) > MAX_UNPACKED_WORKBOOK_MB * MEGABYTE) {
+      if (size <= MAX_UNPACKED_WORKBOOK_MB * MEGABYTE) return true;
       throw new StaffError(
         `${path} unpacks to more than the limit of ${MAX_UNPACKED_WORKBOOK_MB} MB. Split it into smaller ones.`,
       );
-    }
-    return await loadWithoutRanges(bytes);
+    },
+  });
+}
+
+function packWithoutNamesAndNotes(parts: Unzipped): ArrayBuffer {
+  for (const [name, part] of Object.entries(parts)) {
+    if (name === 'xl/workbook.xml' || name.endsWith('.rels'))
+      parts[name] = strToU8(strFromU8(part).replace(NAMES_AND_NOTES, ''));
+  }
+  return zipSync(parts, { level: 1 }).buffer;
+}
+
+export async function openWorkbook(path: string): Promise<Workbook> {
+  const bytes = await readBytes(path, MAX_FILE_MB);
+  try {
+    return await new Workbook().xlsx.load(
+      packWithoutNamesAndNotes(unpack(bytes, path)),
+      { ignoreNodes: UNREAD_NODES },
+    );
   } catch (error) {
     if (error instanceof StaffError) throw error;
     throw new StaffError(

@@ -92,6 +92,7 @@ export async function readCsv(
   return {
     name: basename(path),
     rows,
+    pictures: [],
     kind: file.isUnicode ? 'csv' : 'plain csv',
   };
 }

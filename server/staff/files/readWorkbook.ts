@@ -1,20 +1,14 @@
 import type { Worksheet } from 'exceljs';
+import type { Place } from '../findings';
 import { readCell } from './cellText';
 import { openWorkbook } from './openWorkbook';
 import { checkRowCount, tidyCell, type Row, type Table } from './table';
 
 const EXCEL_ROWS = 2 ** 20;
 
-function rowsOf(sheet: Worksheet, label: string, firstPosition: number): Row[] {
-  const rowsWithPicture = new Set(
-    sheet.getImages().map(image => image.range.tl.nativeRow + 1),
-  );
+function rowsOf(sheet: Worksheet, placeOf: (number: number) => Place): Row[] {
   const rows: Row[] = [];
   sheet.eachRow((sheetRow, number) => {
-    const place = {
-      label: `${label} ${number}`,
-      position: firstPosition + number,
-    };
     const texts: (string | undefined)[] = [];
     const faults: Row['faults'] = [];
     sheetRow.eachCell((cell, columnNumber) => {
@@ -25,14 +19,9 @@ function rowsOf(sheet: Worksheet, label: string, firstPosition: number): Row[] {
       if (typeof reading === 'string') texts[column] = tidyCell(reading);
       else faults.push({ column, text: reading.fault });
     });
-    if (rowsWithPicture.has(number)) {
-      faults.push({
-        text: 'a picture is pasted here. Save it as a file, write its name under "Immagini", and take it out of the sheet.',
-      });
-    }
     if (faults.length > 0 || texts.some(Boolean)) {
       rows.push({
-        place,
+        place: placeOf(number),
         cells: Array.from(texts, text => text ?? ''),
         faults,
       });
@@ -48,13 +37,19 @@ export async function readWorkbook(path: string): Promise<Table[]> {
     sheet => !/hidden/i.test(sheet.state) && sheet.actualRowCount > 0,
   );
   checkRowCount(sheets.reduce((sum, sheet) => sum + sheet.actualRowCount, 0));
-  return sheets.map((sheet, i) => ({
-    name: sheet.name,
-    kind: 'workbook',
-    rows: rowsOf(
-      sheet,
-      sheets.length > 1 ? `Sheet "${sheet.name}", row` : 'Row',
-      i * EXCEL_ROWS,
-    ),
-  }));
+  return sheets.map((sheet, i) => {
+    const label = sheets.length > 1 ? `Sheet "${sheet.name}", row` : 'Row';
+    const placeOf = (number: number): Place => ({
+      label: `${label} ${number}`,
+      position: i * EXCEL_ROWS + number,
+    });
+    return {
+      name: sheet.name,
+      kind: 'workbook',
+      rows: rowsOf(sheet, placeOf),
+      pictures: sheet
+        .getImages()
+        .map(image => placeOf(image.range.tl.nativeRow + 1)),
+    };
+  });
 }

@@ -6,8 +6,8 @@ export interface Row {
   /** Numbered as the spreadsheet shows it. */
   place: Place;
   cells: string[];
-  /** What cannot be read as it was meant: one cell, or without a column the whole row. */
-  faults: { column?: number; text: string }[];
+  /** The cells that cannot be read as they were meant. */
+  faults: { column: number; text: string }[];
 }
 
 /** A CSV file, or one sheet of a workbook, without its empty rows. */
@@ -16,6 +16,8 @@ export interface Table {
   /** Excel's plain "CSV" is not Unicode. */
   kind: 'workbook' | 'csv' | 'plain csv';
   rows: Row[];
+  /** The rows on which a pasted picture starts, empty ones included. */
+  pictures: Place[];
 }
 
 /** How far down a header is looked for, below any title. */

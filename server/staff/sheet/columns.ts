@@ -4,7 +4,7 @@ interface Column {
   /** As the template has it. */
   title: string;
   isRequired: boolean;
-  /** The headers that it goes by, squeezed. For an optional column, the first that a sheet has wins. */
+  /** The headers that it goes by, squeezed. The first that a sheet has wins. */
   names: string[];
 }
 
@@ -19,7 +19,9 @@ function optionColumn(
 ): Column {
   const names = [
     'risposta',
+    'risp',
     'opzione',
+    'opz',
     'alternativa',
     'option',
     'answer',
@@ -55,7 +57,7 @@ const COLUMNS = {
   stem: column(
     'Domanda',
     true,
-    'testodomanda testodelladomanda questiontext stem domanda question quesito testo text',
+    'testodomanda testodelladomanda testoquesito testodelquesito questiontext stem domanda question quesito testo text',
   ),
   a: optionColumn('a', 1, true),
   b: optionColumn('b', 2, true),
@@ -68,7 +70,7 @@ const COLUMNS = {
   key: column(
     'Risposta corretta',
     true,
-    'rispostacorretta rispostaesatta rispostagiusta opzionecorretta correctanswer rightanswer correctoption answerkey corretta esatta correct chiave key soluzione solution risposta answer',
+    'rispostacorretta rispostaesatta rispostagiusta rispcorretta rispesatta opzionecorretta opzioneesatta letteracorretta correctanswer rightanswer correctoption answerkey corretta esatta giusta correct chiave key soluzione solution risposta answer',
   ),
   commentary: column(
     'Commento',
@@ -78,13 +80,13 @@ const COLUMNS = {
   images: column(
     'Immagini',
     false,
-    'percorsoimmagine percorsoimmagini imagepath imagepaths fileimmagine imagefile immagini images immagine image',
+    'percorsoimmagine percorsoimmagini imagepath imagepaths fileimmagine imagefile urlimmagine imageurl immagini images immagine image figura figure img',
   ),
   image1: imageColumn(1),
   image2: imageColumn(2),
   image3: imageColumn(3),
   free: column('Gratuita', false, 'gratuita gratuito gratis free'),
-  published: column('Pubblicata', false, 'pubblicata published'),
+  published: column('Pubblicata', false, 'pubblicata pubblicato published'),
 };
 
 export type Field = keyof typeof COLUMNS;
@@ -113,7 +115,7 @@ export function readHeader(cells: readonly string[]): Header {
       header.columns.set(field, headers.indexOf(name));
       // With both "Domanda" and "Testo", either could be the question.
       const rivals = headers.filter(other =>
-        isRequired ? names.includes(other) : other === name,
+        field === 'stem' ? names.includes(other) : other === name,
       );
       if (rivals.length > 1) header.repeated.push(title);
     } else if (isRequired) {

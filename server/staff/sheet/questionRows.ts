@@ -37,6 +37,15 @@ function rowsBelow(
     findings.note(`Columns left unread: ${ignored.map(quoted).join(', ')}.`);
   }
 
+  for (const place of table.pictures) {
+    // One above the header is a logo.
+    if (place.position < headerRow.place.position) continue;
+    findings.problem(
+      place,
+      'a picture is pasted here. Save it as a file, write its name under "Immagini", and take it out of the sheet.',
+    );
+  }
+
   return table.rows
     .slice(table.rows.indexOf(headerRow) + 1)
     .flatMap(({ place, cells, faults }) => {
@@ -53,7 +62,6 @@ function rowsBelow(
       }
 
       for (const { column, text } of faults) {
-        if (column === undefined) findings.problem(place, text);
         for (const [field, position] of columns) {
           if (position !== column) continue;
           findings.problem(
@@ -83,6 +91,17 @@ function holdsWholeQuestion(cells: readonly string[]): boolean {
   );
 }
 
+/** A header two rows high, with "Risposte" merged over A to E, is whole only in its second. */
+function findHeader({ rows }: Table): Row | undefined {
+  const headers = rows
+    .slice(0, HEADER_SEARCH_ROWS)
+    .filter(row => looksLikeHeader(row.cells));
+  return (
+    headers.find(row => readHeader(row.cells).missing.length === 0) ??
+    headers[0]
+  );
+}
+
 /** The questions of a CSV file, or of every sheet of a workbook that has a header. */
 export async function readQuestionRows(
   path: string,
@@ -90,9 +109,7 @@ export async function readQuestionRows(
 ): Promise<QuestionRow[]> {
   let hasHeader = false;
   const rows = (await readTables(path, looksLikeHeader)).flatMap(table => {
-    const headerRow = table.rows
-      .slice(0, HEADER_SEARCH_ROWS)
-      .find(row => looksLikeHeader(row.cells));
+    const headerRow = findHeader(table);
     if (!headerRow) {
       findings.note(
         `The sheet ${quoted(table.name)} has no header, and was skipped.`,

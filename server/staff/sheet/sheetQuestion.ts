@@ -28,9 +28,9 @@ interface SheetContext {
   findings: Findings;
 }
 
-/** What 1-2, 1:80 and a leading minus become in Excel. */
+/** What 1-2, 1:40, 1:80 and a leading minus become in Excel. */
 const EXCEL_REWRITE =
-  /^(?:\d\d-(?:gen|feb|mar|apr|mag|giu|lug|ago|set|ott|nov|dic)|(?:gen|feb|mar|apr|mag|giu|lug|ago|set|ott|nov|dic)-\d\d|\d+[.,](?!000)\d{8,}|#(?:NOME\?|NAME\?|VALORE!|VALUE!|RIF!|REF!|DIV\/0!|N\/[AD]|#+))$/;
+  /^(?:\d\d-(?:gen|feb|mar|apr|mag|giu|lug|ago|set|ott|nov|dic)|(?:gen|feb|mar|apr|mag|giu|lug|ago|set|ott|nov|dic)-\d\d|01:\d\d|\d+[.,](?!000)\d{8,}|#(?:NOME\?|NAME\?|VALORE!|VALUE!|RIF!|REF!|DIV\/0!|N\/[AD]|#+))$/;
 
 /** Correcting a paper's sheet must not put its questions in the bank before the exam. */
 function goesInBank(
@@ -92,7 +92,7 @@ export function sheetQuestion(
   for (const option of options.filter(text => EXCEL_REWRITE.test(text))) {
     findings.problem(
       place,
-      `the option ${quoted(option)} looks like Excel's rewriting of what was typed, such as 1-2 or 1:80. ${RETYPE_AS_TEXT}`,
+      `the option ${quoted(option)} looks like Excel's rewriting of what was typed, such as 1-2 or 1:80. ${RETYPE_AS_TEXT} If it is meant, add a word or a unit to it.`,
     );
   }
   if (was && isAnotherQuestion(was, given)) {
