@@ -46,6 +46,11 @@ test.each([
   ['b + c', true],
   ['Le risposte A e D', true],
   ['Tutte tranne la C', true],
+  ['Le risposte 1 e 2 sono corrette', true],
+  ['Entrambe le precedenti', true],
+  ['Come la risposta precedente, ma a digiuno', true],
+  ['Nessuna delle risposte precedenti', false],
+  ['Valutare la risposta 2 ore dopo', false],
   ['Vitamina A e vitamina D', false],
   ['Epatite B e C', false],
   ['A digiuno, con febbre a 38 °C', false],
@@ -55,6 +60,23 @@ test.each([
   expect(
     namesOptionsByLetter({ stem: '', commentary: '', options: [option] }),
   ).toBe(expected);
+});
+
+test('options that carry their own letters name them, and bacteria do not', () => {
+  const names = (options: string[]) =>
+    namesOptionsByLetter({ stem: '', commentary: '', options });
+  expect(names(OPTIONS.map((text, i) => `${'ABCDE'[i]}) ${text}`))).toBe(true);
+  expect(
+    names(['E. coli', 'B. cereus', 'C. tetani', 'A. niger', 'C. jejuni']),
+  ).toBe(false);
+});
+
+test('"none" follows "all", whichever of them is right', () => {
+  const options = OPTIONS.with(0, 'Nessuna delle precedenti').with(
+    1,
+    'Tutte le precedenti',
+  );
+  expect(shuffledOrder('q1', options).slice(3)).toEqual([1, 0]);
 });
 
 describe('a sheet with every answer at A', () => {
@@ -102,6 +124,19 @@ describe('a sheet with every answer at A', () => {
     expect(await desk.questions()).toEqual(
       before.with(0, { ...before[0], correctIndex }),
     );
+  });
+
+  test('of a single row does not move a published answer to A', async () => {
+    await desk.done('publish', desk.csv([row(1)]));
+    await desk.done(
+      'publish',
+      desk.csv([
+        row(1, { A: 'Mitrale', B: 'Aorta', Corretta: 'A', Commento: 'Nuovo' }),
+      ]),
+    );
+    expect(await desk.questions()).toMatchObject([
+      { options: OPTIONS, correctIndex: 1, commentary: 'Nuovo' },
+    ]);
   });
 
   test('keeps its order when several options are reworded', async () => {

@@ -14,7 +14,7 @@ import {
 } from './shuffle';
 
 /** One or two keys are at A by chance too often to mean anything. */
-const FEWEST_TO_TELL = 3;
+const FEWEST_TO_SHUFFLE = 3;
 /** Short of all, so that a paper with a few corrected keys still counts. */
 const SHARE_AT_A = 0.9;
 
@@ -22,10 +22,7 @@ function hasAnswersAtA(questions: readonly SheetQuestion[]): boolean {
   const atA = questions.filter(
     ({ given, before }) => given.correctIndex === 0 || before?.optionOrder,
   );
-  return (
-    questions.length >= FEWEST_TO_TELL &&
-    atA.length >= SHARE_AT_A * questions.length
-  );
+  return atA.length >= SHARE_AT_A * questions.length;
 }
 
 function inOrder(question: SheetQuestion, optionOrder: OptionOrder): Entry {
@@ -90,7 +87,7 @@ export function orderOptions(
       kept++;
       return inPublishedOrder(question, before, findings);
     }
-    if (!isAtA) return question;
+    if (!isAtA || questions.length < FEWEST_TO_SHUFFLE) return question;
     if (namesOptionsByLetter(given)) {
       findings.note(
         `${place.label} (${given.id}) names options by letter, so it was not shuffled.`,

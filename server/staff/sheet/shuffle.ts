@@ -1,5 +1,8 @@
 import { sha256Hex } from '../../../core/paperPassword';
-import type { AuthoredQuestion } from '../../../core/records/content';
+import {
+  OPTION_LETTERS,
+  type AuthoredQuestion,
+} from '../../../core/records/content';
 import { positionsIn } from '../publishing/options';
 
 export type Wording = Pick<AuthoredQuestion, 'stem' | 'options' | 'commentary'>;
@@ -18,6 +21,10 @@ const NAMED_IN_TEXT = new RegExp(
     String.raw`\b(?:[Rr]ispost[ae]|RISPOSTA|[Oo]pzion[ei]|[Aa]lternativ[ae]|[Ll]etter[ae]|[Aa]ffermazion[ei]|[Aa]nswers?|[Oo]ptions?)(?::? (?:corrett[ae]|esatt[ae]|giust[ae]|errat[ae]|è|sono|is|are))*:? ["«“(]?(?:${LETTER}|[b-d](?![\p{L}\d'’-])|[ae]\))`,
     // "la B è errata"
     String.raw`\b(?:[Ll][ae]|[Dd][ae]lla|[Aa]lla|[Nn]ella) ${LETTER}`,
+    // "le risposte 1 e 2", but not "la risposta 2 ore dopo"
+    String.raw`\b(?:[Rr]ispost[ae]|[Oo]pzion[ei]|[Aa]lternativ[ae]|[Aa]nswers?|[Oo]ptions?) (?:n\. ?)?[1-5](?:$|[.,;:)](?!\d)| (?:e|ed|o|è|non|and|or|is) )`,
+    // "entrambe le precedenti", "la risposta precedente"
+    String.raw`\b(?:[Ee]ntrambe le|[Ll]e (?:due|tre))(?: risposte| opzioni)? precedenti|\b(?:risposta|opzione) precedente|\b[Bb]oth of the above`,
     // "le prime due risposte"
     String.raw`\b(?:prim[ae]|seconda|terza|quarta|quinta|ultim[ae])(?: due| tre)? rispost[ae]`,
   ].join('|'),
@@ -31,6 +38,8 @@ const COMBINES_LETTERS = new RegExp(
   String.raw`^(?:(?:solo|sia|né|entrambe|sono|vere|corrette|both|only|neither) )*${LETTER} ?(?:[,+&]|\b(?:ed?|o|che|sia|and|n?or)\b|né) ?${LETTER}`,
   'iu',
 );
+/** "A) Aorta", as pasted from a printed paper. */
+const OWN_LETTER = /^\(?([a-e])[).]/i;
 
 /** Shuffling would make such a question lie. "Vitamina A" and "epatite B" name no option. */
 export function namesOptionsByLetter({
@@ -41,20 +50,26 @@ export function namesOptionsByLetter({
   return (
     [stem, commentary, ...options].some(text => NAMED_IN_TEXT.test(text)) ||
     LISTED_IN_COMMENTARY.test(commentary) ||
-    options.some(option => COMBINES_LETTERS.test(option))
+    options.some(option => COMBINES_LETTERS.test(option)) ||
+    options
+      .map(option => OWN_LETTER.exec(option)?.[1])
+      .join('')
+      .toUpperCase() === OPTION_LETTERS.join('')
   );
 }
 
-/** Depends on the id and never on the key. "All" and "none of the others" go last. */
+/** Depends on the id and never on the key. "All" and then "none of the others" go last. */
 export function shuffledOrder(
   id: string,
   options: readonly string[],
 ): OptionOrder {
   const lots = sha256Hex(id);
-  const rankOf = (position: number): number =>
-    ALL_OR_NONE.test(options[position] ?? '')
-      ? 2 ** 32
+  const rankOf = (position: number): number => {
+    const option = options[position] ?? '';
+    return ALL_OR_NONE.test(option)
+      ? 2 ** 32 + Number(/^(?:nessun|none)/i.test(option))
       : parseInt(lots.slice(position * 8, position * 8 + 8), 16);
+  };
   return SHEET_ORDER.toSorted((a, b) => rankOf(a) - rankOf(b));
 }
 
