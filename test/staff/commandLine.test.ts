@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { parseDate } from '../../server/staff/cli/values';
 import { createEmptyDatabase } from '../support/testDatabase';
 import { staff } from './staffDesk';
 
@@ -57,11 +58,21 @@ test('an unreachable database is explained, without its password', async () => {
   expect(err).not.toContain('segreta');
 });
 
-test('a --dry-run that npm kept for itself publishes nothing', async () => {
-  expect(
-    await staff({ npm_config_dry_run: 'true' }, 'publish', 'a.csv'),
-  ).toMatchObject({
-    status: 1,
-    err: expect.stringContaining('Put two dashes before the command'),
-  });
-});
+test.each(['2027-03-01 09:00', '2027-03-01 9:00'])(
+  '%s is Italian time',
+  text => {
+    expect(parseDate(text)).toBe('2027-03-01T08:00:00.000Z');
+  },
+);
+
+test.each(['dry_run', 'free', 'bank'])(
+  'the option %s, if npm kept it for itself, publishes nothing',
+  async name => {
+    expect(
+      await staff({ [`npm_config_${name}`]: 'true' }, 'publish', 'a.csv'),
+    ).toMatchObject({
+      status: 1,
+      err: expect.stringContaining('Put two dashes before the command'),
+    });
+  },
+);

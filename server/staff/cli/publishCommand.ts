@@ -48,11 +48,14 @@ export function addPublishCommand(program: Command, terminal: Terminal): void {
       async (
         file: string,
         { images, ...options }: FileOptions & { images?: string },
+        command: Command,
       ) => {
         // Without the "--", npm keeps an option for itself, and a dry run would publish.
         if (
-          terminal.env.npm_config_dry_run ??
-          terminal.env.npm_config_simulation
+          command.options.some(
+            option =>
+              `npm_config_${option.name().replace('-', '_')}` in terminal.env,
+          )
         ) {
           throw new StaffError(
             'The options did not arrive. Put two dashes before the command: npm run staff -- publish …',

@@ -11,7 +11,12 @@ const ITALIAN_TIME = { zone: 'Europe/Rome', locale: 'en' };
 export function parseDate(text: string): string {
   const iso =
     /^\d{4}-\d\d-\d\d/.test(text) &&
-    DateTime.fromISO(text.replace(' ', 'T'), ITALIAN_TIME).toUTC().toISO();
+    DateTime.fromISO(
+      text.replace(/ (?=\d:)/, ' 0').replace(' ', 'T'),
+      ITALIAN_TIME,
+    )
+      .toUTC()
+      .toISO();
   if (iso) return iso;
   throw new InvalidArgumentError(
     'Write the year, the month and the day, as in 2027-03-01 or "2027-03-01 09:00".',
