@@ -16,7 +16,7 @@ function isPasswordOf(
 }
 
 /** A free simulation states its password, since no school hands it out. */
-export function standardInstructions(password: string | undefined): string {
+function standardInstructions(password: string | undefined): string {
   return password === undefined
     ? RULES
     : `${RULES} La password è «${password}».`;
@@ -30,9 +30,7 @@ export function statedPassword(
     ?.find(text => isPasswordOf(simulation, text));
 }
 
-export function hasStandardInstructions(
-  simulation: AuthoredSimulation,
-): boolean {
+function hasStandardInstructions(simulation: AuthoredSimulation): boolean {
   return (
     simulation.instructions === standardInstructions(statedPassword(simulation))
   );
@@ -45,5 +43,18 @@ export function restatePassword(
 ): string {
   return simulation.instructions.replace(STATED, text =>
     isPasswordOf(simulation, text) ? password : text,
+  );
+}
+
+/** For a simulation published with no instructions of its own. */
+export function instructionsFor(
+  { free, password }: { free?: boolean; password?: string },
+  before: AuthoredSimulation | undefined,
+): string {
+  if (before && !hasStandardInstructions(before)) {
+    return password ? restatePassword(before, password) : before.instructions;
+  }
+  return standardInstructions(
+    free ? (password ?? (before && statedPassword(before))) : undefined,
   );
 }

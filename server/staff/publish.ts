@@ -1,12 +1,14 @@
 import { dirname } from 'node:path';
 import type { Database } from '../db/database';
 import { Findings, StaffError } from './findings';
-import { jsonDraft, readJson } from './publishing/jsonDraft';
+import { withDefaults } from './publishing/jsonDefaults';
+import { jsonDraft, readJson, unreadNames } from './publishing/jsonDraft';
 import type { PublishReport, PublishSettings } from './publishing/publication';
 import { publishDraft } from './publishing/publishDraft';
 import { readQuestionRows } from './sheet/questionRows';
 import { sheetDraft } from './sheet/sheetDraft';
 import type { SheetSettings } from './sheet/sheetSettings';
+import { quoted } from './wording';
 
 export type FileOptions = Partial<PublishSettings> & SheetSettings;
 
@@ -26,7 +28,16 @@ export async function publishContent(
   settings: PublishSettings,
 ): Promise<PublishReport> {
   const draft = jsonDraft(content);
-  return publishDraft(db, () => draft, new Findings(), settings);
+  const findings = new Findings();
+  const unread = unreadNames(content);
+  if (unread.length > 0)
+    findings.note(`Fields left unread: ${unread.map(quoted).join(', ')}.`);
+  return publishDraft(
+    db,
+    stored => withDefaults(draft, stored),
+    findings,
+    settings,
+  );
 }
 
 function refuseOptions(

@@ -50,6 +50,73 @@ test('records are stored as they are written, once', async () => {
   );
 });
 
+describe('fields that are left out', () => {
+  const bare = {
+    commentary: null,
+    images: undefined,
+    free: undefined,
+    published: undefined,
+  };
+  const sparse = (password: string) =>
+    desk.json({
+      subjects,
+      questions: ['a', 'b', 'c'].map(id => question(id, bare)),
+      simulations: [
+        simulation('marzo', {
+          password,
+          instructions: undefined,
+          free: undefined,
+          publishedAt: undefined,
+        }),
+      ],
+    });
+
+  test("give nothing away: no free content, and no paper's question in the bank", async () => {
+    await desk.done('publish', sparse('aorta'));
+    expect(await desk.questions()).toMatchObject(
+      [false, false, true].map(published => ({
+        published,
+        free: false,
+        commentary: '',
+        images: [],
+      })),
+    );
+    expect((await desk.stored()).simulations.get('marzo')).toMatchObject({
+      free: false,
+      instructions: expect.not.stringContaining('aorta'),
+    });
+  });
+
+  test('stay as they were published', async () => {
+    await desk.done(
+      'publish',
+      desk.json({
+        ...content,
+        questions: content.questions.with(
+          0,
+          question('a', { commentary: 'Perché sì' }),
+        ),
+      }),
+    );
+    expect(await desk.done('publish', sparse('prova'))).toContain(
+      'All of it was published already',
+    );
+  });
+});
+
+test('a misspelt list or field is named', async () => {
+  expect(
+    await desk.done(
+      'publish',
+      desk.json({
+        subjects,
+        questions: [question('a', { comment: 'x' })],
+        simulation: [],
+      }),
+    ),
+  ).toContain('Fields left unread: "simulation", "comment".');
+});
+
 test('a sheet finds their subjects and topics by name', async () => {
   await desk.done('publish', desk.json({ subjects }));
   await desk.done('publish', desk.csv([row(1, { Argomento: 'valvole' })]));
@@ -174,16 +241,22 @@ describe('images', () => {
     );
   });
 
-  test('one pasted into a workbook is not dropped unnoticed', async () => {
-    const buffer = await picture(8, 8).png().toBuffer();
-    const path = await desk.xlsx([row(1)], sheet =>
-      sheet.addImage(
-        sheet.workbook.addImage({ buffer, extension: 'png' }),
-        'J2:J2',
-      ),
-    );
-    expect(await desk.refused('publish', path)).toContain(
-      'Row 2: a picture is pasted here',
-    );
-  });
+  test.each([
+    ['beside', 2],
+    ['below', 3],
+  ])(
+    'one pasted %s its question is not dropped unnoticed',
+    async (_, number) => {
+      const buffer = await picture(8, 8).png().toBuffer();
+      const path = await desk.xlsx([row(1)], sheet =>
+        sheet.addImage(
+          sheet.workbook.addImage({ buffer, extension: 'png' }),
+          `J${number}:J${number}`,
+        ),
+      );
+      expect(await desk.refused('publish', path)).toContain(
+        `Row ${number}: a picture is pasted here`,
+      );
+    },
+  );
 });

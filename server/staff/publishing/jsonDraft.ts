@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { defaultDurationMin } from '../../../core/examFormat';
 import { hashPaperPassword } from '../../../core/paperPassword';
+import {
+  authoredQuestionSchema,
+  authoredSimulationSchema,
+  subjectSchema,
+} from '../../../core/records/content';
 import { contentIdSchema } from '../../../core/records/fields';
 import { readText } from '../files/readText';
 import { checkRowCount } from '../files/table';
@@ -15,7 +20,32 @@ const listsSchema = z.object({
   simulations: listSchema,
 });
 const namedSchema = z.object({ id: contentIdSchema });
-const shorthandSchema = z.looseObject({});
+const fieldsSchema = z.looseObject({});
+const KNOWN_NAMES = new Set([
+  ...[
+    listsSchema,
+    subjectSchema,
+    authoredQuestionSchema,
+    authoredSimulationSchema,
+  ].flatMap(schema => Object.keys(schema.shape)),
+  'password',
+]);
+
+export type Fields = Record<string, unknown>;
+
+/** A copy of an object, and nothing for any other value. */
+export function fieldsOf(given: unknown): Fields | undefined {
+  return fieldsSchema.safeParse(given).data;
+}
+
+/** A misspelt name would otherwise pass for one that was left out. */
+export function unreadNames(content: unknown): string[] {
+  const records = Object.values(fieldsOf(content) ?? {}).flat();
+  const names = [content, ...records].flatMap(given =>
+    Object.keys(fieldsOf(given) ?? {}),
+  );
+  return [...new Set(names)].filter(name => !KNOWN_NAMES.has(name));
+}
 
 export async function readJson(path: string): Promise<unknown> {
   const { text } = await readText(path);
@@ -28,7 +58,7 @@ export async function readJson(path: string): Promise<unknown> {
 
 /** A simulation may give its password in the clear, and leave its duration out. */
 function spelledOut(given: unknown): unknown {
-  const simulation = shorthandSchema.safeParse(given).data;
+  const simulation = fieldsOf(given);
   if (!simulation) return given;
   const { id, password, questionIds } = simulation;
   if (typeof password === 'string' && password.trim()) {

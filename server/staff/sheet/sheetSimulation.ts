@@ -2,26 +2,9 @@ import { defaultDurationMin } from '../../../core/examFormat';
 import { hashPaperPassword } from '../../../core/paperPassword';
 import type { AuthoredSimulation } from '../../../core/records/content';
 import type { Findings } from '../findings';
-import {
-  hasStandardInstructions,
-  restatePassword,
-  standardInstructions,
-  statedPassword,
-} from '../instructions';
+import { instructionsFor } from '../instructions';
 import type { Entry } from '../publishing/draft';
 import type { SheetSettings } from './sheetSettings';
-
-function instructionsFor(
-  { free, password }: SheetSettings,
-  before: AuthoredSimulation | undefined,
-): string {
-  if (before && !hasStandardInstructions(before)) {
-    return password ? restatePassword(before, password) : before.instructions;
-  }
-  return standardInstructions(
-    free ? (password ?? (before && statedPassword(before))) : undefined,
-  );
-}
 
 export function sheetSimulation(
   { id, questionIds }: Pick<AuthoredSimulation, 'id' | 'questionIds'>,
