@@ -85,7 +85,9 @@ test('a simulation, from its password to a submit tapped twice', async ({
     await expect(page.getByText('Il tempo continua a scorrere')).toBeVisible();
     await button(page, 'Esci').click();
     await simulationRow(page, SHORT.title).click();
-    await expect(page.getByText('Hai già una prova in corso')).toBeVisible();
+    await expect(
+      page.getByText('Hai già una simulazione in corso'),
+    ).toBeVisible();
     await button(page, 'Riprendi').click();
     await expect(questionHeading(page, 1)).toBeVisible();
   });

@@ -12,7 +12,7 @@ test('a goal made offline shows its gap on Home, reaches the server, and can be 
 
   await page.getByLabel('Punteggio obiettivo').fill('141');
   await button(page, 'Salva l’obiettivo').click();
-  await expect(page.getByText('Scegli la scuola a cui punti')).toBeVisible();
+  await expect(page.getByText('Scegli una specializzazione')).toBeVisible();
   await expect(page.getByText('non oltre 140')).toBeVisible();
 
   await button(page, /^Specializzazione/).click();

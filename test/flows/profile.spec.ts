@@ -45,7 +45,7 @@ test('confirming an enrolled address, long after registering, unlocks its simula
 
   await school.unenrol(user.email);
   await tab(page, 'Profilo').click();
-  await expect(page.getByText('Manca solo l’iscrizione')).toBeVisible();
+  await expect(page.getByText('Ora tocca alla scuola')).toBeVisible();
 });
 
 test('language and appearance apply at once, offline too, and outlive a restart', async ({
@@ -81,7 +81,7 @@ test('unsent work waits for its own account, and the next user sees none of it',
   await tab(page, 'Profilo').click();
   await button(page, 'Esci').click();
   await expectAlert(page, 'simulazione in corso');
-  await expectAlert(page, 'non ancora inviato');
+  await expectAlert(page, 'non sono ancora state inviate');
   await button(page, 'Esci dall’account').click();
   await expect(field(page, 'E-mail')).toHaveValue('');
   await phone.context.unroute('**/attempts');

@@ -63,7 +63,9 @@ test.describe('a fresh install', () => {
     await button(page, 'Crea un account').click();
     await openProgress(page);
 
-    await expect(heading(page, 'Ancora nessun progresso')).toBeVisible();
+    await expect(
+      heading(page, 'I tuoi progressi partono da qui'),
+    ).toBeVisible();
     const { api } = await school.login(login);
     expect(
       await Promise.all([
@@ -98,7 +100,7 @@ test('a paper that ran out unread has its Result offline, and can be deleted the
     .getByRole('button', { name: /^Elimina/ })
     .click();
   await openProgress(page);
-  await expect(heading(page, 'Ancora nessun progresso')).toBeVisible();
+  await expect(heading(page, 'I tuoi progressi partono da qui')).toBeVisible();
 });
 
 test.describe('the sample student', () => {

@@ -80,7 +80,7 @@ test('search finds by day and by word, and keeps a named filter offline', async 
     /Quesito 2CommentoÈ una dissezione dell’aorta/,
   ]);
   await rows(page).click();
-  await expect(page.getByText('Sbagliata l’ultima volta')).toBeVisible();
+  await expect(page.getByText('Errata l’ultima volta')).toBeVisible();
   await button(page, /25 ott 2026.*Hai risposto D Errata/).click();
   await expect(button(page, 'Rivedi le domande')).toBeVisible();
 });

@@ -25,7 +25,7 @@ test('registering explains each refusal, and keeps what was typed and the chosen
   await field(page, 'Password').fill('turno di notte');
   await field(page, 'E-mail').fill(user.email.toUpperCase());
   await button(page, 'Crea un account').click();
-  await expectAlert(page, 'ha già un account');
+  await expectAlert(page, 'Esiste già un account');
 
   await field(page, 'E-mail').fill('anna@corsia.example');
   await button(page, 'Accedi').click();
