@@ -13,6 +13,7 @@ import {
   usePalette,
 } from '../../theme';
 import { AppText } from '../AppText';
+import { FootFade } from '../FootFade';
 import { Tappable } from '../Tappable';
 
 /** Give it to the navigator as `tabBar={props => <FloatingTabBar {...props} />}`. */
@@ -33,6 +34,7 @@ export function FloatingTabBar({
         { paddingBottom: Math.max(insets.bottom + space.xs, space.md) },
       ]}
     >
+      <FootFade />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
@@ -78,13 +80,16 @@ export function FloatingTabBar({
 
 const useStyles = paletteStyles(palette => ({
   dock: {
-    ...readableColumn,
     position: 'absolute',
+    left: 0,
+    right: 0,
     bottom: 0,
     paddingHorizontal: space.md,
     pointerEvents: 'box-none',
   },
   bar: {
+    ...readableColumn,
+    maxWidth: readableColumn.maxWidth - 2 * space.md,
     minHeight: scaled(70),
     flexDirection: 'row',
     paddingHorizontal: space.xs,

@@ -19,6 +19,7 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
+import { WrapRow } from '../WrapRow';
 
 interface SimulationRowProps {
   listed: ListedSimulation;
@@ -65,21 +66,27 @@ function Row({ listed, onOpen }: SimulationRowProps): ReactElement {
       <ListRow
         icon={iconOf(listed)}
         title={simulation.title}
-        badge={<Badges {...listed} />}
         subtitle={t('facts', {
           date: dateText(simulation.publishedAt),
           count: simulation.questionCount,
           minutes: simulation.durationMin,
         })}
       >
-        {availableOffline && !simulation.locked && (
-          <View style={styles.offline}>
-            <Icon icon={CircleArrowDown} size={14} tone="correct" />
-            <AppText variant="captionStrong" tone="correct" style={styles.text}>
-              {t('offline')}
-            </AppText>
-          </View>
-        )}
+        <WrapRow style={styles.marks}>
+          <Badges {...listed} />
+          {availableOffline && !simulation.locked && (
+            <View style={styles.offline}>
+              <Icon icon={CircleArrowDown} size={14} tone="correct" />
+              <AppText
+                variant="captionStrong"
+                tone="correct"
+                style={styles.text}
+              >
+                {t('offline')}
+              </AppText>
+            </View>
+          )}
+        </WrapRow>
       </ListRow>
     </Card>
   );
@@ -89,6 +96,7 @@ export const SimulationRow = memo(Row);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.gap },
+  marks: { marginTop: space.xs },
   offline: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   text: { flexShrink: 1 },
 });

@@ -23,8 +23,6 @@ interface ListRowProps extends ViewProps {
   tone?: Tone;
   icon?: LucideIcon;
   iconTone?: Tint;
-  /** Beside the title, or under it when there is no room. */
-  badge?: ReactNode;
   trailing?: ReactNode;
   /** On by default in a pressable row with nothing trailing. */
   chevron?: boolean;
@@ -37,7 +35,6 @@ export function ListRow({
   tone,
   icon,
   iconTone,
-  badge,
   trailing,
   chevron,
   children,
@@ -54,12 +51,9 @@ export function ListRow({
         <View
           style={[styles.texts, { flexBasis: NARROWEST_TEXTS * fontScale }]}
         >
-          <WrapRow justify="space-between">
-            <AppText variant="bodyStrong" tone={tone} style={styles.title}>
-              {title}
-            </AppText>
-            {badge}
-          </WrapRow>
+          <AppText variant="bodyStrong" tone={tone}>
+            {title}
+          </AppText>
           {!!subtitle && (
             <AppText variant="caption" tone="quiet">
               {subtitle}
@@ -83,6 +77,5 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  title: { flexShrink: 1 },
   trailing: { maxWidth: '100%' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paletteStyles, readableColumn, space, usePalette } from '../../theme';
+import { FootFade } from '../FootFade';
 import { CoveredHeightContext } from './contentPadding';
 import { PageBannerContext } from './PageBannerContext';
 import { PageScroll, type ScrollOptions } from './PageScroll';
@@ -34,10 +35,13 @@ export function Page({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const banner = useContext(PageBannerContext);
-  const covered = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
+  const covered = tabBarHeight ?? insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View
+      role="main"
       style={[
         styles.page,
         {
@@ -72,7 +76,8 @@ export function Page({
       </CoveredHeightContext>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: covered }}>
-          <View style={[styles.footer, { paddingBottom: covered }]}>
+          <View style={[!isTab && styles.footer, { paddingBottom: covered }]}>
+            {isTab && <FootFade />}
             <View
               onLayout={event =>
                 setFooterHeight(event.nativeEvent.layout.height)

@@ -42,7 +42,7 @@ export function Segmented<Value>({
           >
             <AppText
               variant="label"
-              tone={chosen ? 'onMain' : 'quiet'}
+              tone={chosen ? 'onMain' : 'text'}
               align="center"
             >
               {option.label}
