@@ -229,7 +229,18 @@ describe('a workbook', () => {
         'publish',
         await desk.xlsx([row(1, { Domanda: { richText } })]),
       ),
-    ).toMatch(/Row 2: .*"Domanda" has text that is struck through/);
+    ).toMatch(
+      /Row 2: .*"Domanda" has text that is struck through.*\n1 problem/,
+    );
+  });
+
+  test('says that it skips a row struck out whole', async () => {
+    const path = await desk.xlsx(rows(2), sheet => {
+      sheet.getRow(3).font = { strike: true };
+    });
+    expect(await desk.done('publish', path)).toMatch(
+      /Row 3 holds no question[^]*Questions: 1 added/,
+    );
   });
 
   test('is read under a header two rows high', async () => {

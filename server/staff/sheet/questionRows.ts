@@ -49,7 +49,8 @@ function rowsBelow(
   return table.rows
     .slice(table.rows.indexOf(headerRow) + 1)
     .flatMap(({ place, cells, faults }) => {
-      if (cells.every((cell, i) => cell === titles[i])) return [];
+      if (cells.length > 0 && cells.every((cell, i) => cell === titles[i]))
+        return [];
       const row: QuestionRow = { place, cells: {}, unreadable: [] };
       for (const [field, column] of columns)
         row.cells[field] = cells[column] ?? '';

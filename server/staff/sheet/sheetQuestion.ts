@@ -77,6 +77,7 @@ export function sheetQuestion(
   };
 
   const reported: SheetQuestion['reported'] = ['correctIndex'];
+  if (unreadable.includes('stem')) reported.push('stem');
   if (OPTION_FIELDS.some(field => unreadable.includes(field)))
     reported.push('options');
   if (!given.subjectId) {
