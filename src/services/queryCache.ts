@@ -12,6 +12,7 @@ import type { Shelf } from './shelf';
 
 const FRESH_MS = 10 * 60_000;
 const RETRIES = 2;
+const OUTAGE_RECHECK_MS = 30_000;
 
 interface KeptQuery<Data> {
   queryKey: [string];
@@ -38,6 +39,9 @@ export async function openQueryCache(
         gcTime: Infinity,
         networkMode: 'offlineFirst',
         retry: (failures, error) => failures < RETRIES && isOutage(error),
+        // An outage that left the app online ends with no reconnection to tell of it.
+        refetchInterval: ({ state }) =>
+          isOutage(state.error) && OUTAGE_RECHECK_MS,
         // Staff or another phone may have changed anything in the meantime.
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',

@@ -5,9 +5,11 @@ import type { Cancel, DeviceServices } from '../services/deviceServices';
 
 /** Keeps the probe to one every 16 seconds at its slowest. */
 const MAX_PROBE_BACKOFF_STEPS = 4;
+/** Longer than the outbox waits between two tries of one write. */
+const RELAPSE_MS = 90_000;
 
 export interface PresenceState {
-  /** Our server answered the latest request. */
+  /** Our server answers. */
   online: boolean;
   foreground: boolean;
 }
@@ -23,15 +25,14 @@ export interface Presence {
 }
 
 export function createPresence(services: DeviceServices): Presence {
+  const { clock, connectApi } = services;
   const store = createStore<PresenceState>(() => ({
     online: true,
     foreground: true,
   }));
-  const guestApi = services.connectApi({
-    tokens: null,
-    onReachability: reportReachability,
-  });
+  const probeApi = connectApi({ tokens: null, onReachability: settle });
   let failedProbes = 0;
+  let recoveredAt = -Infinity;
   let cancelProbe: Cancel | undefined;
   let watching = false;
   const awaitingFailure: (() => void)[] = [];
@@ -43,40 +44,59 @@ export function createPresence(services: DeviceServices): Presence {
 
   function probe(): void {
     stopProbing();
-    const { online, foreground } = store.getState();
-    // The outcome comes back through `reportReachability`.
-    if (foreground && !online) guestApi.checkHealth().catch(() => {});
+    // The outcome comes back through `settle`.
+    if (store.getState().foreground) probeApi.checkHealth().catch(() => {});
   }
 
-  function reportReachability(online: boolean): void {
-    if (online !== store.getState().online) store.setState({ online });
-    if (!online) awaitingFailure.splice(0).forEach(resolve => resolve());
+  function probeIfOffline(): void {
+    if (!store.getState().online) probe();
+  }
+
+  function tellOfFailure(): void {
+    awaitingFailure.splice(0).forEach(resolve => resolve());
+  }
+
+  function settle(online: boolean): void {
     if (online) {
+      recoveredAt = clock.now();
       failedProbes = 0;
       stopProbing();
     } else if (watching && !cancelProbe) {
       failedProbes = Math.min(failedProbes + 1, MAX_PROBE_BACKOFF_STEPS);
-      cancelProbe = services.clock.schedule(probe, backoffMs(failedProbes));
+      cancelProbe = clock.schedule(probe, backoffMs(failedProbes));
     }
+    if (online !== store.getState().online) store.setState({ online });
+    if (!online) tellOfFailure();
+  }
+
+  function reportReachability(reached: boolean): void {
+    const { online } = store.getState();
+    if (online && reached) return;
+    if (!online || Math.abs(clock.now() - recoveredAt) > RELAPSE_MS)
+      return settle(reached);
+    // A proxy may block this one route. Each recovery retries everything, so
+    // going offline again would loop: the probe decides instead.
+    tellOfFailure();
+    cancelProbe ??= clock.schedule(probe, 0);
   }
 
   return {
     store,
-    guestApi,
+    guestApi: connectApi({ tokens: null, onReachability: reportReachability }),
     reportReachability,
     whenUnreachable: () =>
       new Promise(resolve => {
         awaitingFailure.push(resolve);
-        probe();
+        probeIfOffline();
       }),
     watch() {
       watching = true;
       const stopNetwork = services.watchNetwork(connected =>
-        connected ? probe() : reportReachability(false),
+        connected ? probeIfOffline() : settle(false),
       );
       const stopForeground = services.watchForeground(foreground => {
         store.setState({ foreground });
-        probe();
+        probeIfOffline();
       });
       return () => {
         watching = false;

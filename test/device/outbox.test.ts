@@ -143,3 +143,19 @@ test('a slow refetch undoes no change made here, even one already acknowledged',
   expect(phone.runtime.preferences.store.getState().language).toBe('en');
   expect(phone.attempts).toEqual([]);
 });
+
+test('a route that a proxy blocks keeps its backoff, and the app stays online', async () => {
+  const { phone, clock } = await openSchool();
+  const id = await phone.startExam();
+  const changes: boolean[] = [];
+  phone.runtime.presence.store.subscribe(({ online }) => changes.push(online));
+  phone.network.inject({ on: 'putAttempt', refuse: 'unreachable' });
+  await phone.answer(id, [0]);
+  await clock.advance(5 * MINUTE);
+  expect(changes).toEqual([false, true]);
+  expect(phone.network.writeQueue.length).toBeLessThan(20);
+
+  phone.network.inject({ refuse: 'unreachable' });
+  await clock.advance(MINUTE);
+  expect(changes).toEqual([false, true, false]);
+});

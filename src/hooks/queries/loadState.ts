@@ -1,4 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { isRefusal } from '../../../core/refusal';
 import { useRuntime } from '../useRuntime';
 
 /** Data that is on the device is `ready`, however old: the banner tells the rest. */
@@ -13,12 +15,24 @@ export function useLoadState(
   onDevice: boolean,
 ): LoadState {
   const { presence } = useRuntime();
+  const [retrying, setRetrying] = useState(false);
   const refresh = (): Promise<unknown> =>
     // Offline a query only pauses, and would keep a spinner turning.
     Promise.race([query.refetch(), presence.whenUnreachable()]);
   if (onDevice) return { status: 'ready', refresh };
-  const stuck = query.isPaused || (query.isError && !query.isFetching);
-  return { status: stuck ? 'failed' : 'loading', refresh };
+
+  // The tries that the app makes by itself leave an error where it is.
+  const hasFailed =
+    query.isPaused ||
+    query.errorUpdateCount > 0 ||
+    isRefusal(query.failureReason, 'unreachable');
+  return {
+    status: hasFailed && !retrying ? 'failed' : 'loading',
+    refresh() {
+      setRetrying(true);
+      return refresh().finally(() => setRetrying(false));
+    },
+  };
 }
 
 /** The state of a screen that needs all of these. */

@@ -14,6 +14,6 @@ export function usePull(
   return useQuery({
     queryKey: [resource],
     queryFn: () => sync.pull[resource]().then(() => null),
-    refetchInterval: everyMs,
+    ...(everyMs && { refetchInterval: everyMs }),
   });
 }
