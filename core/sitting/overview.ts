@@ -63,3 +63,11 @@ export function isWarningDue(leftBeforeSec: number, leftSec: number): boolean {
     WARNINGS_SEC.some(mark => leftBeforeSec > mark && leftSec <= mark)
   );
 }
+
+/** Of two simulations begun offline, the one that the server has yet to take is this phone's own. */
+export function simulationToReopen(
+  running: readonly Attempt[],
+): Attempt | undefined {
+  const simulations = running.filter(({ kind }) => kind === 'simulation');
+  return simulations.find(({ revision }) => revision === 0) ?? simulations[0];
+}

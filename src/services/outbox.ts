@@ -50,6 +50,12 @@ interface Lane {
 
 const laneKey = (kind: WriteKind, id: string): string => `${kind}/${id}`;
 
+/** A damaged entry's key still tells which record is unsent. */
+function saveNamedBy(key: string): Write | undefined {
+  const [kind, ...id] = key.split('/');
+  return writeSchema.safeParse({ kind, id: id.join('/'), removal: false }).data;
+}
+
 function isFinalRefusal(error: unknown): boolean {
   return isRefusal(
     error,
@@ -64,8 +70,10 @@ function isFinalRefusal(error: unknown): boolean {
 
 export async function openOutbox(shelf: Shelf, clock: Clock): Promise<Outbox> {
   const lanes = new Map<string, Lane>();
-  for (const [key, write] of await shelf.readAll('outbox', writeSchema)) {
-    lanes.set(key, { write, phase: 'ready', failures: 0 });
+  const saved = await shelf.readAll('outbox', writeSchema);
+  for (const key of await shelf.listIds('outbox')) {
+    const write = saved.get(key) ?? saveNamedBy(key);
+    if (write) lanes.set(key, { write, phase: 'ready', failures: 0 });
   }
   const watchers = new Set<(write: Write) => void>();
   const status = createStore<OutboxStatus>(currentStatus);

@@ -4,6 +4,7 @@ import type { UserProfile } from '../../core/records/account';
 import { favoriteSchema, type Favorite } from '../../core/records/favorite';
 import { goalSchema, type Goal } from '../../core/records/goal';
 import type { Api } from '../services/api/Api';
+import { asCache } from '../services/asCache';
 import type { DeviceServices } from '../services/deviceServices';
 import { createImageCache, type ImageCache } from '../services/imageCache';
 import { openOutbox, type Outbox } from '../services/outbox';
@@ -68,11 +69,12 @@ export async function openAccount(
   const content = openShelf(contentStorage, clock, saved =>
     saveFailed.setState({ content: !saved }),
   );
+  const cache = asCache(content);
 
   const outbox = await openOutbox(records, clock);
   const [queries, profile, attempts, stopwatch, choices, favorites, goals] =
     await Promise.all([
-      openQueryCache(api, content),
+      openQueryCache(api, cache),
       openProfile(signedInAs, { api, shelf: records, outbox }),
       openAttempts(records, outbox),
       openStopwatch(records, clock),
@@ -95,7 +97,7 @@ export async function openAccount(
       }),
     ]);
 
-  const index = createQuestionIndex(content);
+  const index = createQuestionIndex(cache);
   const texts = createQuestionTexts(api, content, index);
   const images = createImageCache(
     services.openFolder(`images-${uid}`),
@@ -104,7 +106,7 @@ export async function openAccount(
   const papers = createPapers({
     api,
     clock,
-    shelf: content,
+    shelf: cache,
     texts,
     images,
     profile,
@@ -129,7 +131,8 @@ export async function openAccount(
       .concat(runningQuestionIds().flatMap(id => peek(id)?.images ?? []));
   }
 
-  await texts.loadFromDevice(runningQuestionIds());
+  // An exam that has run out is scored at once, and needs every key.
+  if (!(await texts.findAllOnDevice(runningQuestionIds()))) await index.load();
   const sittings = startSittings({
     services,
     presence,

@@ -19,12 +19,10 @@ interface AttemptSyncParts {
 }
 
 /** Keeps this phone's attempts and the server's in step. */
-export function createAttemptSync({
-  api,
-  outbox,
-  attempts,
-  texts,
-}: AttemptSyncParts): Synced {
+export function createAttemptSync(
+  { api, outbox, attempts, texts }: AttemptSyncParts,
+  onUnexplainedScore: () => void,
+): Synced {
   function joined(remote: Attempt, local: Attempt): Attempt {
     const merged = mergeAttempt(remote, local);
     const serverHasAll =
@@ -37,6 +35,11 @@ export function createAttemptSync({
     const local = attempts.find(remote.id);
     if (!local) return [[remote.id, remote]];
     if (remote.revision <= local.revision) return [];
+    if (
+      isFinished(remote) &&
+      withScore(remote, texts.keys).score !== remote.score
+    )
+      onUnexplainedScore();
     return [
       [
         remote.id,

@@ -123,7 +123,11 @@ export async function openAttempts(
 
   return {
     store,
-    loadHistory: () => (loading ??= readHistory()),
+    loadHistory: () =>
+      (loading ??= readHistory().catch((error: unknown) => {
+        loading = undefined;
+        throw error;
+      })),
     find,
     apply,
     setCursor,

@@ -13,7 +13,7 @@ interface IndexSyncParts {
 export async function pullIndex(
   { api, index, texts }: IndexSyncParts,
   enrolled: boolean,
-): Promise<void> {
+): Promise<{ keyChanged: boolean }> {
   await Promise.all([index.load(), texts.list()]);
   const { cursor, entries: known } = index.store.getState();
   const since = cursor?.enrolled === enrolled ? cursor.revision : 0;
@@ -37,6 +37,10 @@ export async function pullIndex(
   const revised = listed.filter(
     entry => entry.revision !== known.get(entry.id)?.revision,
   );
+  const keyChanged = revised.some(
+    ({ id, correctIndex }) =>
+      known.has(id) && known.get(id)?.correctIndex !== correctIndex,
+  );
 
   // Texts first, so that a new key never stands beside old options.
   await texts.download(
@@ -45,4 +49,5 @@ export async function pullIndex(
       .filter(texts.store.getState().isOnDevice),
   );
   await index.absorb([...listed, ...withdrawn], { revision, enrolled });
+  return { keyChanged };
 }

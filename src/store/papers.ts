@@ -108,10 +108,8 @@ export function createPapers({
   ): Promise<Result> {
     await load();
     const saved = store.getState().papers.get(simulationId);
-    if (!saved) return fromServer();
-    const { questionIds } = saved.simulation;
-    await texts.loadFromDevice(questionIds);
-    if (!questionIds.every(texts.store.getState().peek)) return fromServer();
+    if (!saved || !(await texts.findAllOnDevice(saved.simulation.questionIds)))
+      return fromServer();
     if (!isOnline()) return fromDevice(saved);
     return fromServer().catch((error: unknown) => {
       if (isOutage(error)) return fromDevice(saved);

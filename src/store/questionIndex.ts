@@ -54,7 +54,11 @@ export function createQuestionIndex(shelf: Shelf): QuestionIndexStore {
         pageOf.set(entry.id, Number(pageId));
       }
     }
-    const cursor = await shelf.readOne('cursor', 'index', cursorSchema);
+    // A cursor means nothing without its pages.
+    const cursor =
+      entries.size > 0
+        ? await shelf.readOne('cursor', 'index', cursorSchema)
+        : null;
     store.setState({ entries, loaded: true, cursor: cursor ?? null });
   }
 

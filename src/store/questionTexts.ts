@@ -7,6 +7,7 @@ import {
 } from '../../core/records/content';
 import type { Keys } from '../../core/scoring';
 import type { Api } from '../services/api/Api';
+import { asCache } from '../services/asCache';
 import type { Shelf } from '../services/shelf';
 import type { QuestionIndexStore } from './questionIndex';
 
@@ -15,6 +16,8 @@ export interface QuestionTextsState {
   peek: (id: string) => Question | undefined;
   /** Tells whether a question's text is on this device. A new function after each change. */
   isOnDevice: (id: string) => boolean;
+  /** How many stored texts have turned out to be damaged. */
+  damaged: number;
 }
 
 /** The full text of the questions that this phone has needed. None is ever evicted. */
@@ -27,6 +30,8 @@ export interface QuestionTexts {
   load(ids: readonly string[]): Promise<void>;
   /** Brings into memory those that are on the device. */
   loadFromDevice(ids: readonly string[]): Promise<void>;
+  /** The same, but never rejects: it tells whether all of them were there. */
+  findAllOnDevice(ids: readonly string[]): Promise<boolean>;
   download(ids: readonly string[]): Promise<void>;
   keep(questions: readonly Question[]): Promise<void>;
 }
@@ -47,6 +52,7 @@ export function createQuestionTexts(
   const store = createStore<QuestionTextsState>(() => ({
     ...memoryView(),
     ...deviceView(),
+    damaged: 0,
   }));
   let listing: Promise<void> | undefined;
 
@@ -83,7 +89,19 @@ export function createQuestionTexts(
       }
     }
     if (wanted.length > 0) store.setState(memoryView());
+    const lost = notInMemory(wanted).filter(id => onDevice.delete(id)).length;
+    if (lost > 0)
+      store.setState(({ damaged }) => ({
+        ...deviceView(),
+        damaged: damaged + lost,
+      }));
   }
+
+  const findAllOnDevice = (ids: readonly string[]): Promise<boolean> =>
+    loadFromDevice(ids).then(
+      () => notInMemory(ids).length === 0,
+      () => false,
+    );
 
   return {
     store,
@@ -91,15 +109,17 @@ export function createQuestionTexts(
       get: id => index.store.getState().entries.get(id) ?? inMemory.get(id),
     },
     list: () =>
-      (listing ??= shelf.listIds('question').then(ids => {
-        ids.forEach(id => onDevice.add(id));
-        store.setState(deviceView());
-      })),
+      (listing ??= asCache(shelf)
+        .listIds('question')
+        .then(ids => {
+          ids.forEach(id => onDevice.add(id));
+          store.setState(deviceView());
+        })),
     async load(ids) {
-      await loadFromDevice(ids);
-      await download(notInMemory(ids));
+      if (!(await findAllOnDevice(ids))) await download(notInMemory(ids));
     },
     loadFromDevice,
+    findAllOnDevice,
     download,
     keep,
   };

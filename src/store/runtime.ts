@@ -1,3 +1,4 @@
+import { asCache } from '../services/asCache';
 import type { DeviceServices } from '../services/deviceServices';
 import { openShelf } from '../services/shelf';
 import { createPreferences, type Preferences } from './preferences';
@@ -17,7 +18,7 @@ export async function launchRuntime(
   services: DeviceServices,
 ): Promise<Runtime> {
   const preferences = createPreferences(
-    openShelf(services.openStorage('device'), services.clock),
+    asCache(openShelf(services.openStorage('device'), services.clock)),
   );
   const presence = createPresence(services);
   const session = createSession(services, presence, preferences);

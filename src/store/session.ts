@@ -40,6 +40,7 @@ export function createSession(
     expiredEmail: null,
   }));
   let current: OpenSignIn | undefined;
+  let lastClosed: Account | undefined;
   let closing: Promise<unknown> = Promise.resolve();
 
   function keeperFor({ profile, ...issued }: SignIn): TokenKeeper {
@@ -88,6 +89,7 @@ export function createSession(
       current?.account.close(),
       forgetSignIn(secureStorage),
     ]);
+    lastClosed = current?.account;
     current = undefined;
     store.setState({ account: null, expiredEmail });
     await closing;
@@ -101,7 +103,10 @@ export function createSession(
     },
     async begin(signIn) {
       await (current ? close(null) : closing);
+      // Saves what a full disk refused at sign-out.
+      await lastClosed?.close();
       await saveSignIn(secureStorage, signIn);
+      lastClosed = undefined;
       await open(signIn);
     },
     async signOut() {
@@ -115,6 +120,7 @@ export function createSession(
       const account = current?.account;
       await account?.api.eraseAccount(password);
       await close(null);
+      lastClosed = undefined;
       await account?.wipe();
     },
   };

@@ -39,7 +39,9 @@ type SyncParts = Pick<
 export function createSync(parts: SyncParts): Sync {
   const { outbox, profile, attempts, favorites, goals, texts, presence } =
     parts;
-  const attemptSync = createAttemptSync(parts);
+  // A changed key and the scores that it changes are fetched apart. Whichever
+  // comes first fetches the other, or a Result would contradict its own score.
+  const attemptSync = createAttemptSync(parts, () => follow('index'));
   const backfill = createTextBackfill(texts, parts.clock, () => [
     ...favorites.store.getState().keys(),
     ...attempts.store
@@ -47,6 +49,7 @@ export function createSync(parts: SyncParts): Sync {
       .history.flatMap(attempt => attempt.questionIds)
       .reverse(),
   ]);
+  const following = new Set<SyncedResource>();
   let stopWatching: Cancel[] = [];
   let started: Promise<void> | undefined;
 
@@ -74,6 +77,27 @@ export function createSync(parts: SyncParts): Sync {
   const pullerOf = (records: Synced) => (): Promise<void> =>
     records.pull().then(dropErased);
 
+  const pull: Sync['pull'] = {
+    profile: profile.pull,
+    attempts: pullerOf(attemptSync),
+    favorites: pullerOf(favorites),
+    goals: pullerOf(goals),
+    async index() {
+      const { enrolled } = profile.store.getState();
+      const { keyChanged } = await pullIndex(parts, enrolled);
+      if (keyChanged) follow('attempts');
+    },
+  };
+
+  /** A failure is left to the next refresh. */
+  function follow(resource: SyncedResource): void {
+    if (following.has(resource)) return;
+    following.add(resource);
+    void Promise.allSettled([pull[resource]()]).then(() =>
+      following.delete(resource),
+    );
+  }
+
   async function start(): Promise<void> {
     stopWatching = [
       presence.subscribe((now, before) => {
@@ -94,6 +118,9 @@ export function createSync(parts: SyncParts): Sync {
         if (now.history !== before.history) backfill.request();
       }),
       favorites.store.subscribe(backfill.request),
+      texts.store.subscribe((now, before) => {
+        if (now.damaged > before.damaged) backfill.request();
+      }),
     ];
     outbox.start({
       attempt: senderOf(attemptSync),
@@ -101,7 +128,8 @@ export function createSync(parts: SyncParts): Sync {
       goal: senderOf(goals),
       profile: profile.send,
     });
-    await Promise.all([
+    // A history that cannot be read now is read by the next fetch or send.
+    await Promise.allSettled([
       attempts.loadHistory(),
       parts.index.load(),
       texts.list(),
@@ -114,13 +142,7 @@ export function createSync(parts: SyncParts): Sync {
   return {
     backfill,
     start: () => (started ??= start()),
-    pull: {
-      profile: profile.pull,
-      attempts: pullerOf(attemptSync),
-      favorites: pullerOf(favorites),
-      goals: pullerOf(goals),
-      index: () => pullIndex(parts, profile.store.getState().enrolled),
-    },
+    pull,
     stop() {
       stopWatching.forEach(cancel => cancel());
       outbox.stop();

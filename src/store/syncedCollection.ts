@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Outbox, Write } from '../services/outbox';
 import type { Shelf } from '../services/shelf';
@@ -17,6 +17,8 @@ export interface Synced {
 /** A small set of records that is fetched whole: favorites, goals. */
 export interface SyncedCollection<Item> extends Synced {
   store: StoreApi<ReadonlyMap<string, Item>>;
+  /** False only while this phone's first fetch of the set is awaited. */
+  known: StoreApi<boolean>;
   put(item: Item): void;
   remove(id: string): void;
 }
@@ -38,6 +40,8 @@ export async function openSyncedCollection<Item extends { dataEpoch: number }>(
   const { kind, idOf } = source;
   const saved = await shelf.readAll(kind, source.schema);
   const store = createStore<ReadonlyMap<string, Item>>(() => saved);
+  const fetched = await shelf.readOne('fetched', kind, z.boolean());
+  const known = createStore<boolean>(() => fetched ?? false);
 
   function apply(changes: [id: string, item: Item | null][]): void {
     if (changes.length === 0) return;
@@ -55,8 +59,23 @@ export async function openSyncedCollection<Item extends { dataEpoch: number }>(
     apply(ids.map(id => [id, null]));
   }
 
+  async function pull(): Promise<void> {
+    const { reply, changedHere } = await outbox.fetchAround(kind, source.list);
+    const local = store.getState();
+    const remote = new Map(reply.map(item => [idOf(item), item]));
+    const differs = (id: string): boolean =>
+      replaceEqualDeep(local.get(id), remote.get(id)) !== local.get(id);
+    apply(
+      [...new Set([...local.keys(), ...remote.keys()])]
+        .filter(id => !changedHere.has(id) && differs(id))
+        .map(id => [id, remote.get(id) ?? null]),
+    );
+    shelf.write('fetched', kind, true);
+  }
+
   return {
     store,
+    known,
     put(item) {
       apply([[idOf(item), item]]);
       outbox.enqueue({ kind, id: idOf(item), removal: false });
@@ -70,21 +89,7 @@ export async function openSyncedCollection<Item extends { dataEpoch: number }>(
       if (removal) await source.remove(id);
       else if (item) await source.put(item);
     },
-    async pull() {
-      const { reply, changedHere } = await outbox.fetchAround(
-        kind,
-        source.list,
-      );
-      const local = store.getState();
-      const remote = new Map(reply.map(item => [idOf(item), item]));
-      const differs = (id: string): boolean =>
-        replaceEqualDeep(local.get(id), remote.get(id)) !== local.get(id);
-      apply(
-        [...new Set([...local.keys(), ...remote.keys()])]
-          .filter(id => !changedHere.has(id) && differs(id))
-          .map(id => [id, remote.get(id) ?? null]),
-      );
-    },
+    pull: () => pull().finally(() => known.setState(true)),
     forget: id => forgetAll([id]),
     forgetBefore: dataEpoch =>
       forgetAll(

@@ -9,16 +9,22 @@ export class FakeStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
   readonly writtenKeys: string[] = [];
   full = false;
+  unreadable = false;
 
   private limited<Key>(keys: Key[]) {
     if (keys.length > 999) throw new Error('too many SQL variables');
     return keys;
   }
 
-  getAllKeys = async () => [...this.values.keys()];
+  private get readable() {
+    if (this.unreadable) throw new Error('disk I/O error');
+    return this.values;
+  }
+
+  getAllKeys = async () => [...this.readable.keys()];
   getMany = async (keys: string[]) =>
     Object.fromEntries(
-      this.limited(keys).map(key => [key, this.values.get(key) ?? null]),
+      this.limited(keys).map(key => [key, this.readable.get(key) ?? null]),
     );
   removeMany = async (keys: string[]) =>
     this.limited(keys).forEach(key => this.values.delete(key));

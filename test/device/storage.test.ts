@@ -1,6 +1,6 @@
 import { IMAGE_CACHE_BYTES } from '../../src/services/imageCache';
 import { PAPER_PASSWORD } from './phone';
-import { MINUTE, openSchool } from './school';
+import { CANDIDATE, MINUTE, openSchool } from './school';
 
 test('with a bank of 30,000 an answer writes only its own attempt', async () => {
   const { phone, clock } = await openSchool({ bankSize: 30_000 });
@@ -58,6 +58,78 @@ test.each(['attempt', 'running', 'index', 'question', ''])(
     );
   },
 );
+
+test('an answer refused by a full disk outlives a forced sign-in', async () => {
+  const { phone, backend } = await openSchool();
+  const id = await phone.startExam();
+  const records = phone.storage('records');
+  records.full = true;
+  backend.expireSessions();
+  await phone.answer(id, [3]);
+  records.full = false;
+  await phone.signIn(CANDIDATE);
+  expect(phone.attempts[0].answers[0]).toBe(3);
+});
+
+test('an exam that ran out beside damaged texts and a damaged outbox is scored, and sent', async () => {
+  const { phone, clock, storedAttempts } = await openSchool();
+  const id = await phone.startExam();
+  phone.setOffline(true);
+  await phone.answer(id, [0, 0]);
+  phone.kill();
+  phone.storage('content').values.set('v1/question/q0', '{');
+  await clock.jump(210 * MINUTE);
+  await phone.launch();
+  expect(phone.attempts).toMatchObject([{ score: 2 }]);
+
+  phone.kill();
+  phone.storage('records').values.set(`v1/outbox/attempt/${id}`, '{');
+  phone.network.heal();
+  await phone.launch();
+  expect(await storedAttempts()).toMatchObject([{ score: 2 }]);
+
+  await clock.advance(MINUTE);
+  await phone.account.texts.loadFromDevice(['q0']);
+  await clock.advance(MINUTE);
+  expect(phone.account.texts.store.getState().peek('q0')).toBeDefined();
+});
+
+test('a cache that cannot be read stops neither the launch nor the exam', async () => {
+  const { phone } = await openSchool();
+  const id = await phone.startExam();
+  await phone.answer(id, [0]);
+  phone.storage('content').unreadable = true;
+  phone.storages.get('device').unreadable = true;
+  await phone.launch();
+  await phone.refresh();
+  await phone.account.texts.load(['q0']);
+  await phone.download('second');
+  phone.account.sittings.submit(id);
+  expect(phone.attempts).toMatchObject([{ score: 1 }]);
+});
+
+test('a history that cannot be read at first comes with the next refresh', async () => {
+  const { phone, clock } = await openSchool();
+  phone.account.sittings.submit(await phone.startExam());
+  await clock.advance(0);
+  const records = phone.storage('records');
+  const { getMany } = records;
+  records.getMany = keys =>
+    keys[0].startsWith('v1/attempt/')
+      ? Promise.reject(new Error('database is locked'))
+      : getMany(keys);
+  await phone.launch();
+  records.getMany = getMany;
+  await phone.refresh();
+  expect(phone.attempts).toHaveLength(1);
+});
+
+test('having no goals is known at launch, without waiting for the server', async () => {
+  const { phone, clock } = await openSchool();
+  await clock.advance(0);
+  await phone.launch();
+  expect(phone.account.goals.known.getState()).toBe(true);
+});
 
 test('a download cut after 2 of 6 images resumes with the other 4', async () => {
   const { phone } = await openSchool();

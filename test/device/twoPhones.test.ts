@@ -1,3 +1,4 @@
+import { simulationToReopen } from '../../core/sitting/overview';
 import { CANDIDATE, MINUTE, openSchool, question } from './school';
 
 async function sit(phone, answers, simulationId = 'first') {
@@ -36,6 +37,8 @@ test('two exams started offline on two phones are both kept', async () => {
   await phone.startExam('first');
   other.setOffline(false);
   await other.answer(second, [0, 0]);
+  await other.refresh();
+  expect(simulationToReopen(other.attempts.toReversed()).id).toBe(second);
   other.account.sittings.submit(second);
   await clock.advance(MINUTE);
   expect(await storedAttempts()).toMatchObject([
@@ -63,6 +66,24 @@ test('a refresh brings deletions, new scores, keys and wording', async () => {
     call => call.name === 'listAttemptChanges',
   ).args;
   expect(since).toBeGreaterThan(0);
+});
+
+test('a changed key and the score that it changes arrive together', async () => {
+  const { phone, clock, publish } = await openSchool();
+  const id = await phone.startExam();
+  await phone.answer(id, [1]);
+  const { sittings, sync, texts } = phone.account;
+  for (const [key, score, fetchOne] of [
+    [1, 1, () => sittings.submit(id)],
+    [2, -0.25, sync.pull.attempts],
+    [1, 1, sync.pull.index],
+  ] as const) {
+    publish(question(0, { correctIndex: key }));
+    await fetchOne();
+    await clock.advance(0);
+    expect(texts.keys.get('q0').correctIndex).toBe(key);
+    expect(phone.attempts).toMatchObject([{ score }]);
+  }
 });
 
 test('an old queue brings back nothing from before "Delete my data"', async () => {

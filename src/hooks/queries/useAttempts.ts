@@ -16,9 +16,9 @@ export function useHistory(): LoadState & { history: History } {
   const fetched = useStore(store, state => state.cursor !== null);
   const state = useLoadState(
     usePull('attempts'),
-    fetched || history.length > 0,
+    loaded && (fetched || history.length > 0),
   );
-  return { history, ...state, status: loaded ? state.status : 'loading' };
+  return { history, ...state };
 }
 
 /** A running or finished attempt. A running one changes with every answer. */

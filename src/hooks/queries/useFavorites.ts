@@ -11,10 +11,11 @@ export function useFavorites(): LoadState & {
   favorites: ReadonlyMap<string, Favorite>;
 } {
   const favorites = useStoreOnShow(useAccount().favorites.store, all => all);
+  const known = useStore(useAccount().favorites.known);
   const query = usePull('favorites');
   return {
     favorites,
-    ...useLoadState(query, favorites.size > 0 || !query.isLoading),
+    ...useLoadState(query, favorites.size > 0 || known),
   };
 }
 

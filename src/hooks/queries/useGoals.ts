@@ -17,6 +17,7 @@ export function useGoals(): Goals {
   const { goals, profile } = useAccount();
   const { clock, newId } = useRuntime().services;
   const byId = useStore(goals.store);
+  const known = useStore(goals.known);
   const query = usePull('goals');
   return {
     goals: useMemo(() => [...byId.values()], [byId]),
@@ -27,6 +28,6 @@ export function useGoals(): Goals {
       goals.put({ ...details, id, uid, createdAt, dataEpoch });
     },
     removeGoal: goals.remove,
-    ...useLoadState(query, byId.size > 0 || !query.isLoading),
+    ...useLoadState(query, byId.size > 0 || known),
   };
 }
