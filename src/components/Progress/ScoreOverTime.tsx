@@ -46,6 +46,7 @@ export function ScoreOverTime({
       <TimeChart
         title={t('progress.score.title')}
         points={points}
+        joins="simulation"
         ceiling={FULL_PAPER_QUESTIONS}
         reference={
           goal && {

@@ -33,5 +33,5 @@ export function Dot({ kind, centre }: DotProps): ReactElement {
 const useStyles = paletteStyles(palette => ({
   dot: { borderRadius: radius.pill, borderWidth: 2, borderColor: palette.text },
   simulation: { backgroundColor: palette.accent },
-  practice: { backgroundColor: palette.text },
+  practice: { backgroundColor: palette.edge, borderColor: palette.edge },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import type { SeriesPoint } from '../../../core/analysis/series';
+import type { Attempt } from '../../../core/records/attempt';
 import {
   fonts,
   paletteStyles,
@@ -29,6 +30,7 @@ interface LineProps {
   plot: Plot;
   unit: string;
   reference?: Reference;
+  joins?: Attempt['kind'];
 }
 
 /** As many dates as fit, counted back from the latest, and each day once. */
@@ -51,13 +53,20 @@ export function Line({
   plot,
   unit,
   reference,
+  joins,
 }: LineProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { min, max, ticks } = plot.axis;
   const { isDotted } = plot;
-  // Counted from the foot of the axis: a negative value would grow a second quadrant.
-  const data = points.map(({ value }) => ({ value: value - min }));
+  const ofKind = points.map(({ attempt }) => attempt.kind === joins);
+  const canSkip = isDotted && ofKind.indexOf(true) < ofKind.lastIndexOf(true);
+  const joined = ofKind.map(isOfKind => isOfKind || !canSkip);
+  const start = joined.indexOf(true);
+  const data = points
+    // Counted from the foot of the axis: a negative value would grow a second quadrant.
+    .map(({ value }, i) => ({ value: joined[i] ? value - min : undefined }))
+    .slice(start, joined.lastIndexOf(true) + 1);
 
   return (
     <View aria-hidden style={styles.frame}>
@@ -65,7 +74,7 @@ export function Line({
         data={data}
         width={plot.width}
         height={PLOT_HEIGHT}
-        initialSpacing={plot.firstX}
+        initialSpacing={plot.firstX + start * plot.spacing}
         spacing={plot.spacing}
         endSpacing={0}
         maxValue={max - min}

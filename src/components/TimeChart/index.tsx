@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { thinned, type SeriesPoint } from '../../../core/analysis/series';
+import type { Attempt } from '../../../core/records/attempt';
 import { useAttemptTitle } from '../../hooks/useAttemptTitle';
 import { space } from '../../theme';
 import { dateText } from '../../utils/dateText';
@@ -28,6 +29,8 @@ interface TimeChartProps<Point> {
   ceiling: number;
   unit?: string;
   reference?: Reference;
+  /** With two of this kind or more, the line joins only them, and the others are dots. */
+  joins?: Attempt['kind'];
   valueText: (point: Point) => string;
   onOpen: (attemptId: string) => void;
   children?: ReactNode;
@@ -40,6 +43,7 @@ export function TimeChart<Point extends SeriesPoint>({
   ceiling,
   unit = '',
   reference,
+  joins,
   valueText,
   onOpen,
   children,
@@ -84,6 +88,7 @@ export function TimeChart<Point extends SeriesPoint>({
               plot={plot}
               unit={unit}
               reference={reference}
+              joins={joins}
             />
             <PointTargets
               points={drawn}
