@@ -36,11 +36,7 @@ export function EmptyState({
           {title}
         </AppText>
         {!!text && (
-          <AppText
-            variant={compact ? 'small' : 'body'}
-            tone="quiet"
-            align="center"
-          >
+          <AppText variant={compact ? 'small' : 'body'} align="center">
             {text}
           </AppText>
         )}

@@ -1,11 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Attempt } from '../../../core/records/attempt';
 import { useAccount } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { SignedInNavigation } from '../../navigation/routes';
 import { closeModals } from '../../store/modals';
+import { space } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -54,18 +56,24 @@ export function LeaveGuard({ attempt }: { attempt: Attempt }): ReactElement {
     <Sheet {...sheet}>
       <AppText>{t('practice.leaveText')}</AppText>
       <UnseenNote attempt={attempt} />
-      <Button label={t('practice.leaveConfirm')} onPress={() => leave()} />
-      <Button
-        label={t('practice.submitConfirm')}
-        variant="outline"
-        onPress={() => asking && sittings.submit(attempt.id)}
-      />
-      <Button
-        label={t('practice.discard')}
-        variant="text"
-        tone="wrong"
-        onPress={() => leave(() => sittings.discard(attempt.id))}
-      />
+      <View style={styles.choices}>
+        <Button label={t('practice.leaveConfirm')} onPress={() => leave()} />
+        <Button
+          label={t('practice.submitConfirm')}
+          variant="outline"
+          onPress={() => asking && sittings.submit(attempt.id)}
+        />
+        <Button
+          label={t('practice.discard')}
+          variant="text"
+          tone="wrong"
+          onPress={() => leave(() => sittings.discard(attempt.id))}
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm, marginTop: space.gap },
+});

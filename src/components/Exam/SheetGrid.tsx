@@ -1,7 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Attempt } from '../../../core/records/attempt';
 import { readableColumn, scaled, space, TOUCH_TARGET } from '../../theme';
 import { SheetCell } from './SheetCell';
@@ -22,13 +21,10 @@ export function SheetGrid({ attempt, onOpen }: SheetGridProps): ReactElement {
   // Looked up once, and not for each of 140 cells.
   const words = t('sitting.summary.cell', { returnObjects: true });
 
+  const window = useWindowDimensions();
   // Worked out and not measured, so that the grid is drawn once.
-  const width =
-    Math.min(useSafeAreaFrame().width, readableColumn.maxWidth) - 2 * space.md;
-  const smallest = Math.max(
-    TOUCH_TARGET,
-    NUMBER_WIDTH * useWindowDimensions().fontScale,
-  );
+  const width = Math.min(window.width, readableColumn.maxWidth) - 2 * space.md;
+  const smallest = Math.max(TOUCH_TARGET, NUMBER_WIDTH * window.fontScale);
   const columns = Math.floor((width + GAP) / (smallest + GAP));
   const pitch = Math.floor((width + GAP) / columns);
 

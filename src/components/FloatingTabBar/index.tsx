@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type Role } from 'react-native';
 import {
   paletteStyles,
   radius,
@@ -15,6 +15,9 @@ import {
 import { AppText } from '../AppText';
 import { FootFade } from '../FootFade';
 import { Tappable } from '../Tappable';
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE: Role = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Give it to the navigator as `tabBar={props => <FloatingTabBar {...props} />}`. */
 export function FloatingTabBar({
@@ -28,6 +31,7 @@ export function FloatingTabBar({
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
+      role="navigation"
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.dock,
@@ -52,7 +56,7 @@ export function FloatingTabBar({
           return (
             <Tappable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={options?.title}
               aria-selected={focused}
               onPress={open}

@@ -41,9 +41,7 @@ export function FormPage({
     >
       {hasPicture && <Illustration onBand name={illustration} width={190} />}
       <View style={styles.lead}>
-        <AppText tone="quiet" align="center">
-          {text}
-        </AppText>
+        <AppText align="center">{text}</AppText>
         {!!email && (
           <AppText variant="bodyStrong" align="center">
             {email}

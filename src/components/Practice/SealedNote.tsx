@@ -5,7 +5,5 @@ import { StatusStrip } from '../StatusStrip';
 
 export function SealedNote(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <StatusStrip icon={Lock} tone="card" text={t('practice.sealedNote')} />
-  );
+  return <StatusStrip icon={Lock} text={t('practice.sealedNote')} />;
 }

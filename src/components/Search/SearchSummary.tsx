@@ -47,14 +47,12 @@ export function SearchSummary({
       {missing > 0 && (
         <StatusStrip
           icon={CloudDownload}
-          tone="card"
           text={t('missing', { count: missing })}
         />
       )}
       <WrapRow style={styles.row}>
         <AppText
           variant="label"
-          tone="quiet"
           role="status"
           aria-live="polite"
           style={styles.count}

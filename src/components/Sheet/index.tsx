@@ -1,7 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -21,6 +26,8 @@ import { Dismissible } from '../Dismissible';
 import { IconButton } from '../IconButton';
 
 const SLIDE_MS = 220;
+/** The library takes 0 for "no timing given". */
+const AT_ONCE_MS = 1;
 
 export interface SheetControls {
   visible: boolean;
@@ -52,8 +59,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  // The library takes 0 for "no timing given".
-  const slideMs = useReducedMotion() ? 1 : SLIDE_MS;
+  const window = useWindowDimensions();
+  const slideMs = useReducedMotion() ? AT_ONCE_MS : SLIDE_MS;
   return (
     <Modal
       isVisible={visible}
@@ -63,18 +70,20 @@ export function Sheet({
       animationInTiming={slideMs}
       animationOutTiming={slideMs}
       backdropTransitionInTiming={slideMs}
-      backdropTransitionOutTiming={slideMs}
+      // The library's fade out starts with a blink on phones, so the scrim goes at once.
+      backdropTransitionOutTiming={AT_ONCE_MS}
       backdropOpacity={1}
       customBackdrop={<View style={styles.scrim} />}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={window.width}
+      // Android's window may leave out the system bars, which the scrim must cover.
+      deviceHeight={Math.max(window.height, frame.height)}
       style={styles.modal}
     >
       <Dismissible onDismiss={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.stage, { paddingTop: insets.top + space.lg }]}
+        style={[styles.stage, { paddingTop: insets.top + space.gap }]}
       >
         <View
           onStartShouldSetResponder={() => true}

@@ -24,11 +24,13 @@ interface StatusStripProps {
 export function StatusStrip({
   icon,
   text,
-  tone = 'neutral',
+  tone = 'card',
   action,
 }: StatusStripProps): ReactElement {
   const tint = tints[tone];
-  const backgroundColor = usePalette()[tint.ground];
+  const palette = usePalette();
+  const backgroundColor = palette[tint.ground];
+  const borderColor = tone === 'card' ? palette.divider : backgroundColor;
   // The strip does not scroll away, so it must leave room for the page.
   const lettering = {
     variant: 'captionStrong',
@@ -39,7 +41,9 @@ export function StatusStrip({
     <View
       role="status"
       aria-live="polite"
-      style={[styles.strip, { backgroundColor }]}
+      // Or a phone would mount the text beside the live region, not in it.
+      collapsable={false}
+      style={[styles.strip, { backgroundColor, borderColor }]}
     >
       <Icon icon={icon} size={16} tone={tint.tone} />
       <AppText {...lettering} style={styles.text}>
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginVertical: space.xs,
     paddingHorizontal: space.gap,
+    borderWidth: 1,
     borderRadius: radius.control,
   },
   text: { flex: 1, paddingVertical: space.sm },

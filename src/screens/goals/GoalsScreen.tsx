@@ -76,7 +76,7 @@ export function GoalsScreen({
             </Frame>
           );
         }}
-        ListFooterComponent={AverageNote}
+        ListFooterComponent={<AverageNote tone="text" />}
       />
     </Page>
   );

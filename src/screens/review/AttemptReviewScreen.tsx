@@ -102,11 +102,7 @@ export function AttemptReviewScreen({
                 onChange={setFilter}
               />
               {sealedLeftOut && shown.length > 0 && (
-                <StatusStrip
-                  icon={Lock}
-                  tone="card"
-                  text={t('sealedLeftOut')}
-                />
+                <StatusStrip icon={Lock} text={t('sealedLeftOut')} />
               )}
             </>
           }
