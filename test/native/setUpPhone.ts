@@ -29,6 +29,8 @@ jest.doMock('react-native-nitro-modules', () => ({
 jest.doMock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
+// The preset's native module lacks Android's touch feedback.
+jest.doMock('expo-haptics');
 
 // The libraries that only draw use their own mocks.
 jest.doMock('react-native-keyboard-controller', () =>

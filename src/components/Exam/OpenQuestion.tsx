@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { isKeyShown } from '../../../core/sitting/answerSheet';
 import { useAccount } from '../../hooks/useAccount';
 import { useSittingQuestions } from '../../hooks/useSittingQuestions';
 import { space } from '../../theme';
+import { hapticTick } from '../../utils/hapticTick';
 import { Button } from '../Button';
 import { ErrorState } from '../ErrorState';
 import { QuestionView } from '../QuestionView';
@@ -28,7 +28,7 @@ export function OpenQuestion({ attempt }: { attempt: Attempt }): ReactElement {
     () => ({
       answer(option: Answer): void {
         sittings.answer(id, position, option);
-        void selectionAsync();
+        void hapticTick();
       },
       strike: (option: number): void =>
         sittings.toggleStrike(id, position, option),
