@@ -154,9 +154,9 @@ test('the tab bar opens each page, under the shared banner', async () => {
   expect(
     screen.getByRole('progressbar', { name: 'Caricamento in corso' }),
   ).toBeOnTheScreen();
-  press('tab', 'Revisione');
+  press('button', 'Revisione');
   await pass(100);
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
     'Revisione',
   );
   expect(screen.getByText('Riga')).toBeOnTheScreen();

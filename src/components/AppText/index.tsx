@@ -14,6 +14,7 @@ interface AppTextProps extends TextProps {
   tone?: Tone;
   align?: TextStyle['textAlign'];
   header?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -21,6 +22,7 @@ export function AppText({
   tone = 'text',
   align,
   header,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -28,6 +30,8 @@ export function AppText({
   return (
     <Text
       role={header ? 'heading' : undefined}
+      // Unlike View, Text does not hand `aria-live` on to Android.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={maxFontScaleOf(variant)}
       style={[
         textStyles[variant],

@@ -24,6 +24,7 @@ export function OutcomeTrail({
       {outcomes.slice(-MOST_MARKS).map((outcome, turn) => (
         <View
           key={turn}
+          accessible
           role="img"
           aria-label={t(`question.outcome.${outcome}`)}
         >
