@@ -43,7 +43,13 @@ export const textStyles = StyleSheet.create({
   label: face(fonts.semiBold, 14, 20),
   caption: face(fonts.regular, 13, 18),
   captionStrong: face(fonts.semiBold, 13, 18),
-  tab: { ...face(fonts.semiBold, 11, 15), letterSpacing: -0.2 },
+  // It shrinks to fit, and with a line height iOS can shrink it to a speck.
+  tab: {
+    fontFamily: fonts.semiBold,
+    fontSize: scaled(11),
+    letterSpacing: -0.2,
+    paddingVertical: 2,
+  },
   reading: face(fonts.reading, 16, 24),
   readingStrong: face(fonts.readingStrong, 16, 24),
   readingSmall: face(fonts.reading, 14, 21),
