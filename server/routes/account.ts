@@ -31,15 +31,13 @@ export const accountRoutes: Routes = async (app, context) => {
     },
     async ({ sessionId, body: { code } }) => {
       const { email } = await readProfile(db, sessionId);
-      await db
+      const user = await db
         .transaction()
         .execute(trx =>
           redeemCode(context, trx, { email, code }, 'confirm_email'),
         );
-      // Judged by the outcome, so that a repeat after a lost reply succeeds.
-      const profile = await readProfile(db, sessionId);
-      if (!profile.emailConfirmed) throw wrongCode();
-      return profile;
+      if (!user) throw wrongCode();
+      return readProfile(db, sessionId);
     },
   );
 

@@ -5,6 +5,7 @@ import {
   type Language,
   type UserProfile,
 } from '../../core/records/account';
+import { isRefusal } from '../../core/refusal';
 import type { Api } from '../services/api/Api';
 import type { Outbox } from '../services/outbox';
 import type { Shelf } from '../services/shelf';
@@ -42,17 +43,27 @@ export async function openProfile(
     });
   }
 
+  const pull = (): Promise<void> => takeFrom(() => api.getProfile());
+
   return {
     store,
     setLanguage(language) {
       save({ ...store.getState(), language });
       outbox.enqueue({ kind: 'profile', id: uid, removal: false });
     },
-    confirmEmail: code => takeFrom(() => api.confirmEmail(code)),
+    async confirmEmail(code) {
+      try {
+        await takeFrom(() => api.confirmEmail(code));
+      } catch (error) {
+        // Another phone, or a try whose reply was lost, may have used the code up.
+        if (isRefusal(error, 'wrong_code')) await pull();
+        if (!store.getState().emailConfirmed) throw error;
+      }
+    },
     eraseData: () => takeFrom(() => api.eraseData()),
     async send() {
       await api.setLanguage(store.getState().language);
     },
-    pull: () => takeFrom(() => api.getProfile()),
+    pull,
   };
 }

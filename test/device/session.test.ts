@@ -60,3 +60,19 @@ test('deleting the account leaves nothing of it on the phone', async () => {
   expect(storages.map(storage => storage.values.size)).toEqual([0, 0]);
   expect([phone.secrets.size, phone.folder.files.size]).toEqual([0, 0]);
 });
+
+test('a confirmation whose reply is lost succeeds at the next try', async () => {
+  const { phone, backend } = await openSchool();
+  const { confirmEmail, store } = phone.account.profile;
+  const code = backend.lastCode(CANDIDATE);
+  await expect(
+    confirmEmail(code === '000000' ? '111111' : '000000'),
+  ).rejects.toMatchObject({ code: 'wrong_code' });
+
+  phone.network.inject({ on: 'confirmEmail', times: 1, loseReply: true });
+  await expect(confirmEmail(code)).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+  await confirmEmail(code);
+  expect(store.getState().emailConfirmed).toBe(true);
+});

@@ -44,10 +44,7 @@ function redeem(
 }
 
 export function confirmEmail(context: UserContext, typed: string): UserProfile {
-  const code = checked(codeSchema, typed);
-  if (context.account.emailConfirmedAt === null) {
-    redeem(context, 'confirm_email', code);
-  }
+  redeem(context, 'confirm_email', checked(codeSchema, typed));
   return profileIn(context);
 }
 
