@@ -86,6 +86,10 @@ const PER_QUESTION_FIELDS = [
 
 /** What `PUT /attempts` takes: the server's own fields and the extras may be left out. */
 export const attemptUploadSchema = attemptSchema
+  .extend({
+    // A clock that was set back stamps an answer before the start.
+    changedAt: perQuestion(z.number().max(Number.MAX_SAFE_INTEGER).nullable()),
+  })
   .partial({
     uid: true,
     score: true,

@@ -115,11 +115,10 @@ function changesIn(upload: AttemptUpload, stored: Attempt): AnswerChange[] {
       answer === stored.answers[position] ? [] : [{ position, at, answer }],
     );
   }
-  // A lone answer without a stamp is the oldest, and too late for an ended attempt.
-  const stamps = isFinished(stored)
-    ? changedAt
-    : changedAt.map(
-        (at, position) => at ?? (answers[position] === null ? null : 0),
-      );
+  const stamps = changedAt.map((at, position) => {
+    if (at !== null) return Math.max(0, Math.floor(at));
+    // A lone answer without a stamp is the oldest, and too late for an ended attempt.
+    return isFinished(stored) || answers[position] === null ? null : 0;
+  });
   return changesOf({ answers, changedAt: stamps, superseded });
 }

@@ -130,6 +130,15 @@ onBothBackends(backend => {
     },
   );
 
+  test('an answer stamped before the start, by a clock set back, counts', async () => {
+    expect(
+      await phone.api.putAttempt({
+        ...plainForm(finished(sitting, [RIGHT, RIGHT])),
+        changedAt: [1500.5, -60 * MINUTE, null],
+      }),
+    ).toMatchObject({ score: 2, changedAt: [1500, 0, null] });
+  });
+
   test('a malformed attempt is refused by its field, and changes nothing', async () => {
     const stored = await phone.api.putAttempt(sitting);
     for (const [field, value] of [
