@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { foldText } from '../../../core/foldText';
-import { EmptyState } from '../EmptyState';
-import { SearchField } from '../SearchField';
+import { SearchableList } from '../SearchableList';
 import type { Choice } from './choice';
 
 interface SearchableChoicesProps<Value> {
@@ -23,26 +21,12 @@ export function SearchableChoices<Value>({
     return words.every(word => text.includes(word));
   });
   return (
-    <>
-      <SearchField
-        label={t('common.search')}
-        value={query}
-        onChangeText={setQuery}
-      />
-      <FlashList
-        data={matches}
-        renderItem={({ item }) => renderChoice(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <EmptyState
-            compact
-            illustration="search"
-            title={t('common.noMatch.title')}
-            text={t('common.noMatch.text')}
-          />
-        }
-      />
-    </>
+    <SearchableList
+      label={t('common.search')}
+      query={query}
+      onChangeQuery={setQuery}
+      data={matches}
+      renderItem={({ item }) => renderChoice(item)}
+    />
   );
 }

@@ -3,29 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { chosenTopics, withoutSubject } from '../../../core/practice/scope';
 import { space } from '../../theme';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
 import { Chip, RemovableChip } from '../Chip';
 import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
 import { WrapRow } from '../WrapRow';
-import { AvailableCount } from './AvailableCount';
-import { ScopeList, type ScopeProps } from './ScopeList';
+import { ScopeSheet, type ScopeProps } from './ScopeSheet';
 
 const MOST_CHIPS = 4;
 
 /** The chosen subjects and topics, and the sheet that changes them. */
-export function ScopeCard({
-  available,
-  ...scopeProps
-}: ScopeProps & { available: number }): ReactElement {
+export function ScopeCard(props: ScopeProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
   const {
     subjects,
     filter: { scope },
     onChange,
-  } = scopeProps;
+  } = props;
   const [isChoosing, setChoosing] = useState(false);
   const chips = subjects.flatMap(subject => {
     const topics = chosenTopics(scope, subject);
@@ -60,28 +53,12 @@ export function ScopeCard({
           </WrapRow>
         )}
       </Card>
-      <Sheet
+      <ScopeSheet
+        {...props}
         visible={isChoosing}
         title={t('title')}
-        scroll={false}
         onClose={() => setChoosing(false)}
-        footer={
-          <>
-            <AvailableCount count={available} />
-            <ButtonRow>
-              <Button
-                variant="outline"
-                label={t('clear')}
-                disabled={scope.length === 0}
-                onPress={() => onChange([])}
-              />
-              <Button label={t('done')} onPress={() => setChoosing(false)} />
-            </ButtonRow>
-          </>
-        }
-      >
-        <ScopeList {...scopeProps} />
-      </Sheet>
+      />
     </>
   );
 }

@@ -26,7 +26,6 @@ export function PracticeBuilderScreen(): ReactElement {
   const { filter, changeFilter, feedback, setFeedback, count } =
     usePracticeChoices(syllabus.subjects);
   const offer = usePracticeOffer(filter);
-  const available = offer.bySource[filter.source];
   const { startPractice, starting } = useStartPractice();
   const state = allLoaded(syllabus, offer);
   const isReady = state.status === 'ready';
@@ -38,7 +37,7 @@ export function PracticeBuilderScreen(): ReactElement {
       footer={
         isReady && (
           <StartBar
-            available={available}
+            available={offer.bySource[filter.source]}
             requested={count.value}
             shortage={offer.shortage}
             busy={starting}
@@ -63,7 +62,7 @@ export function PracticeBuilderScreen(): ReactElement {
             subjects={syllabus.subjects}
             byTopic={offer.byTopic}
             filter={filter}
-            available={available}
+
             onChange={scope => changeFilter({ scope })}
           />
           <SourceTiles
