@@ -23,6 +23,13 @@ export function standingOf(tally: Tally): SubjectStanding {
   return answersMissing(tally) > 0 ? 'unjudged' : levelOf(tally);
 }
 
+export function withStanding<Subject extends { tally: Tally }>(
+  subjects: readonly Subject[],
+  ...standings: SubjectStanding[]
+): Subject[] {
+  return subjects.filter(({ tally }) => standings.includes(standingOf(tally)));
+}
+
 /** The distance from full marks: 1 for a blank, and 1.25 for a wrong answer. */
 export function pointsLost(tally: Tally): number {
   return questionCountOf(tally) - scoreOf(tally);

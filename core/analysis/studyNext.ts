@@ -1,15 +1,26 @@
 import { onFullScale } from '../examFormat';
 import type { QuestionIndex } from '../records/content';
-import { questionCountOf } from '../scoring';
-import { breakdownOf, type SubjectTally } from './breakdown';
+import { questionCountOf, type Tally } from '../scoring';
+import {
+  addTotals,
+  breakdownOf,
+  emptyTotals,
+  type SubjectTally,
+} from './breakdown';
 import type { History } from './history';
-import { standingOf, STRONG_PERCENT, type SubjectStanding } from './standing';
-import { subjectRecordsOf } from './subjectRecords';
-import { SUBJECTS_IN_ADVICE, weakestSubjects, type NameOf } from './weakest';
+import { levelOf, STRONG_PERCENT, withStanding } from './standing';
+import { subjectRecordsOf, type SubjectRecord } from './subjectRecords';
+import {
+  STEADYING_QUESTIONS,
+  SUBJECTS_IN_ADVICE,
+  weakestSubjects,
+  type NameOf,
+} from './weakest';
 
 export interface Advice extends SubjectTally {
-  /** For `lastAttempt` the tally is that attempt's alone. */
-  reason: 'belowStrong' | 'lastAttempt' | 'unjudged' | 'allStrong';
+  /** `looksWeak` has too few answers to be judged. `lastAttempt` has that attempt's tally. */
+  reason:
+    'belowStrong' | 'looksWeak' | 'lastAttempt' | 'unjudged' | 'allStrong';
   /** On a full paper, by reaching 70%. Zero when it cannot be told. */
   pointsToGain: number;
 }
@@ -35,14 +46,34 @@ export function paperSharesOf(
   );
 }
 
+/** Imagined answers, added to a subject's own so that a few say less than many. */
+interface Prior {
+  correct: number;
+  questions: number;
+}
+
+const NO_PRIOR: Prior = { correct: 0, questions: 0 };
+
 /** One point for each further right answer: penalties saved would come on top. */
 function pointsToGain(
   { subjectId, tally }: SubjectTally,
   shares: PaperShares,
+  prior: Prior = NO_PRIOR,
 ): number {
-  const questions = questionCountOf(tally);
-  const shortfall = STRONG_PERCENT * questions - 100 * tally.correct;
+  const correct = tally.correct + prior.correct;
+  const questions = questionCountOf(tally) + prior.questions;
+  const shortfall = STRONG_PERCENT * questions - 100 * correct;
   return ((shares.get(subjectId) ?? 0) * shortfall) / (100 * questions);
+}
+
+function overallPrior(subjects: readonly SubjectRecord[]): Prior {
+  const whole = emptyTotals();
+  subjects.forEach(subject => addTotals(whole, subject));
+  const accuracy = whole.tally.correct / questionCountOf(whole.tally);
+  return {
+    correct: STEADYING_QUESTIONS * accuracy,
+    questions: STEADYING_QUESTIONS,
+  };
 }
 
 function advise(
@@ -58,43 +89,62 @@ function advise(
   }));
 }
 
-export interface Evidence {
+interface Evidence {
   history: History;
   index: QuestionIndex;
   /** The subjects of that history, least accurate first. */
-  subjects: readonly SubjectTally[];
+  subjects: readonly SubjectRecord[];
   shares: PaperShares;
   nameOf: NameOf;
 }
 
+/** As after one real paper, which judges its largest subjects and not its weakest. */
+function fewAreJudged(subjects: readonly SubjectTally[]): boolean {
+  return 2 * withStanding(subjects, 'unjudged').length > subjects.length;
+}
+
+/** The subjects under 70%. Those not yet judged come last, unless few are judged. */
+function byGain({ subjects, shares }: Evidence): Advice[] {
+  const prior = overallPrior(subjects);
+  const gain = (advice: Advice): number =>
+    advice.reason === 'looksWeak'
+      ? pointsToGain(advice, shares, prior)
+      : advice.pointsToGain;
+  const judged = advise(
+    withStanding(subjects, 'weak', 'middle'),
+    'belowStrong',
+    shares,
+  );
+  const doubtful = advise(
+    withStanding(subjects, 'unjudged').filter(
+      ({ tally }) => levelOf(tally) !== 'strong',
+    ),
+    'looksWeak',
+  );
+  const groups = fewAreJudged(subjects)
+    ? [[...judged, ...doubtful]]
+    : [judged, doubtful];
+  return groups.flatMap(group => group.sort((a, b) => gain(b) - gain(a)));
+}
+
 /** Up to three subjects, the most rewarding first. Empty only when nothing was sat. */
-export function studyNext({
-  history,
-  index,
-  subjects,
-  shares,
-  nameOf,
-}: Evidence): Advice[] {
+export function studyNext(evidence: Evidence): Advice[] {
+  const { history, index, subjects, nameOf } = evidence;
   const last = history.at(-1);
   if (!last) return [];
-  const standing = (...wanted: SubjectStanding[]): SubjectTally[] =>
-    subjects.filter(({ tally }) => wanted.includes(standingOf(tally)));
-  const unjudged = standing('unjudged');
-  const weakest = advise(
-    weakestSubjects(breakdownOf(last, index), nameOf),
-    'lastAttempt',
+  const unjudged = withStanding(subjects, 'unjudged');
+  const isThin =
+    unjudged.length === subjects.length ||
+    (history.length === 1 && fewAreJudged(subjects));
+  const weakest = isThin
+    ? weakestSubjects(breakdownOf(last, index), nameOf)
+    : [];
+  const others = byGain(evidence).filter(({ subjectId }) =>
+    weakest.every(subject => subject.subjectId !== subjectId),
   );
-  const ranked = advise(standing('weak', 'middle'), 'belowStrong', shares).sort(
-    (a, b) => b.pointsToGain - a.pointsToGain,
-  );
-  const unjudgedWeakest = weakest.filter(({ subjectId }) =>
-    unjudged.some(subject => subject.subjectId === subjectId),
-  );
-  // One real paper judges only its largest subjects, which need not be the weak ones.
-  const isThin = history.length === 1 && 2 * unjudged.length > subjects.length;
 
   const best = [
-    isThin ? weakest : [...ranked, ...unjudgedWeakest],
+    [...advise(weakest, 'lastAttempt'), ...others],
     advise(unjudged, 'unjudged'),
     advise(subjects, 'allStrong'),
   ].find(advice => advice.length > 0);

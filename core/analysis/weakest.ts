@@ -4,7 +4,7 @@ import { pointsLost } from './standing';
 
 export const SUBJECTS_IN_ADVICE = 3;
 /** Each subject is ranked as if it had this many more questions, at the attempt's accuracy. */
-const STEADYING_QUESTIONS = 5;
+export const STEADYING_QUESTIONS = 5;
 
 export type NameOf = (subjectId: string) => string;
 

@@ -82,6 +82,7 @@ describe('study next', () => {
     expect(adviceFor([paper({ a: [0, 4], b: [1] }, 0), last])).toMatchObject([
       { subjectId: 'c', reason: 'lastAttempt' },
       { subjectId: 'b', reason: 'lastAttempt', tally: tally(1, 2) },
+      { subjectId: 'a', reason: 'looksWeak', tally: tally(3, 4) },
     ]);
   });
 
@@ -92,10 +93,18 @@ describe('study next', () => {
       'c lastAttempt',
       'a lastAttempt',
     ]);
-    expect(reasonsFor(practice({ d: [1] }, -1), first)).toEqual([
+    expect(reasonsFor(first, practice({ b: [20] }, 1))).toEqual([
       'a belowStrong',
-      'b lastAttempt',
-      'c lastAttempt',
+      'c looksWeak',
+    ]);
+  });
+
+  test('practising one weak subject of a real paper does not hide the others', () => {
+    const first = paper({ a: [9, 5], b: [0, 3], c: [2, 5], d: [5], e: [0, 1] });
+    expect(reasonsFor(first, practice({ b: [0, 4] }, 1))).toEqual([
+      'c looksWeak',
+      'b looksWeak',
+      'a belowStrong',
     ]);
   });
 

@@ -18,13 +18,14 @@ function evidenceText(
   history: History,
 ): string {
   const share = shareText(tally);
-  if (reason === 'lastAttempt' || history.length === 1) {
+  if (history.length === 1) {
     return history.at(-1)?.kind === 'practice'
       ? t('progress.next.inPractice', { share })
       : t('progress.next.inSimulation', { share });
   }
+  if (reason === 'lastAttempt') return t('progress.next.inLast', { share });
   const percent = accuracyPercent(tally);
-  if (reason === 'unjudged' || percent === 0) {
+  if (answersMissing(tally) > 0 || percent === 0) {
     return t('progress.next.soFar', { share });
   }
   return STARTS_WITH_VOWEL.test(String(percent))
@@ -36,7 +37,7 @@ type Stake =
   'gain' | 'smallGain' | 'unknownGain' | 'lost' | 'unjudged' | 'allStrong';
 
 function stakeOf({ reason, pointsToGain }: Advice): Stake {
-  if (reason === 'lastAttempt') return 'lost';
+  if (reason === 'lastAttempt' || reason === 'looksWeak') return 'lost';
   if (reason !== 'belowStrong') return reason;
   if (pointsToGain === 0) return 'unknownGain';
   return Math.round(pointsToGain) === 0 ? 'smallGain' : 'gain';

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SubjectTally } from '../../../core/analysis/breakdown';
-import {
-  answersMissing,
-  standingOf,
-  type SubjectStanding,
-} from '../../../core/analysis/standing';
+import { answersMissing, withStanding } from '../../../core/analysis/standing';
 import { RULE_FIGURES } from './ruleFigures';
 import { StandingGroup } from './StandingGroup';
 
@@ -17,12 +13,10 @@ interface StandingsProps {
 
 export function Standings({ subjects, onOpen }: StandingsProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'progress.group' });
-  const those = (standing: SubjectStanding): SubjectTally[] =>
-    subjects.filter(({ tally }) => standingOf(tally) === standing);
-  const strong = those('strong').reverse();
-  const weak = those('weak');
-  const middle = those('middle');
-  const unjudged = those('unjudged').sort(
+  const strong = withStanding(subjects, 'strong').reverse();
+  const weak = withStanding(subjects, 'weak');
+  const middle = withStanding(subjects, 'middle');
+  const unjudged = withStanding(subjects, 'unjudged').sort(
     (a, b) => answersMissing(a.tally) - answersMissing(b.tally),
   );
   const awaiting = unjudged.length > 0 && (

@@ -3,6 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { History } from '../../../core/analysis/history';
+import { answersMissing } from '../../../core/analysis/standing';
 import {
   paperSharesOf,
   studyNext,
@@ -22,14 +24,15 @@ import { SuggestedSetButton } from '../SuggestedSetButton';
 import { Tappable } from '../Tappable';
 import { AdviceSentence } from './AdviceSentence';
 
-function figureText(t: TFunction, advice: Advice, first: Advice): string {
-  const { reason, tally, pointsToGain } = advice;
-  if (reason === 'lastAttempt' || reason === 'unjudged') {
-    const share = shareText(tally);
-    return reason === first.reason
-      ? share
-      : t('progress.next.lastTime', { share });
-  }
+function figureText(
+  t: TFunction,
+  { reason, tally, pointsToGain }: Advice,
+  history: History,
+): string {
+  const share = shareText(tally);
+  if (reason === 'lastAttempt')
+    return history.length > 1 ? t('progress.next.lastTime', { share }) : share;
+  if (answersMissing(tally) > 0) return share;
   if (pointsToGain === 0) return percentText(tally);
   const count = Math.round(pointsToGain);
   return count === 0
@@ -87,7 +90,7 @@ export function StudyNext({
               >
                 <FigureLine title={subjectName(advice.subjectId)}>
                   <AppText variant="bodyStrong" tone="accentText">
-                    {figureText(t, advice, first)}
+                    {figureText(t, advice, history)}
                   </AppText>
                   <Icon icon={ChevronRight} size={18} tone="accentText" />
                 </FigureLine>
