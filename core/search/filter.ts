@@ -12,6 +12,7 @@ export const MAX_QUERY_LENGTH = 200;
 export const searchFilterSchema = z.object({
   text: z.string().max(MAX_QUERY_LENGTH),
   subjectId: contentIdSchema.nullable(),
+  /** Of that subject. */
   topicId: contentIdSchema.nullable(),
   /** The last result. */
   result: outcomeSchema.nullable(),

@@ -21,11 +21,8 @@ export function useAttemptTitle(): (attempt: Titled) => string {
       if (!filter) return t('all');
 
       const { source, subjectIds, topicIds } = filter;
-      const chosenTopics = new Set(topicIds);
-      const [subject, ...others] = subjects.filter(
-        ({ id, topics }) =>
-          subjectIds.includes(id) ||
-          topics.some(topic => chosenTopics.has(topic.id)),
+      const [subject, ...others] = subjects.filter(({ id }) =>
+        subjectIds.includes(id),
       );
       if (!subject) return t(source);
       if (others.length > 0) {
@@ -33,7 +30,9 @@ export function useAttemptTitle(): (attempt: Titled) => string {
       }
       const [topicId] = topicIds;
       const scope =
-        topicId && topicIds.length === 1 ? topicName(topicId) : subject.name;
+        topicId && topicIds.length === 1
+          ? topicName(subject.id, topicId)
+          : subject.name;
       return source === 'all' ? scope : `${t(source)} · ${scope}`;
     },
     [t, simulations, subjects, topicName],

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { sampleContent } from '../../dev/content';
 import { expect, test } from './support';
 import {
   OWN_PAPER,
@@ -30,6 +31,11 @@ test('search finds by day and by word, and keeps a named filter offline', async 
   api,
   phone,
 }) => {
+  // A topic's id is unique only in its subject.
+  const twin = { id: sampleContent.questions[0]!.topicId, name: 'Omonimo' };
+  await school.publish({
+    subjects: [{ id: 'zoonosi', name: 'Zoonosi', topics: [twin] }],
+  });
   await publishOwnPaper(school, [
     { stem: 'Un uomo con obesità' },
     { commentary: 'È una dissezione dell’aorta.' },
@@ -51,7 +57,12 @@ test('search finds by day and by word, and keeps a named filter offline', async 
   release();
   await expect(rows(page)).toHaveText([/Un uomo con obesità/]);
   await expect(missing).toBeHidden();
-  await button(page, 'Azzera').click();
+  await expect(rows(page)).not.toContainText(twin.name);
+  await button(page, 'Argomento').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill(twin.name);
+  await page.getByRole('radio', { name: twin.name }).click();
+  await expect(rows(page)).toHaveCount(0);
+  await button(page, 'Azzera la ricerca').click();
 
   for (const [day, count] of [
     [24, 0],

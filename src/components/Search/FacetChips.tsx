@@ -25,7 +25,7 @@ export const FacetChips = memo(function FacetChips({
     .filter(subject => subjectId === null || subject.id === subjectId)
     .flatMap(subject =>
       subject.topics.map(topic => ({
-        value: topic.id,
+        value: { subjectId: subject.id, topicId: topic.id },
         label: topic.name,
         detail: subjectId === null ? subject.name : undefined,
       })),
@@ -48,8 +48,13 @@ export const FacetChips = memo(function FacetChips({
         searchable
         title={t('search.topic')}
         options={[{ value: null, label: t('search.allTopics') }, ...topics]}
-        value={topicId}
-        onChange={chosen => setValue('topicId', chosen)}
+        value={
+          topics.find(({ value }) => value.topicId === topicId)?.value ?? null
+        }
+        onChange={chosen => {
+          if (chosen) setValue('subjectId', chosen.subjectId);
+          setValue('topicId', chosen?.topicId ?? null);
+        }}
       />
       <ChoiceChip
         title={t('search.result')}

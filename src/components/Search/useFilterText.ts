@@ -11,7 +11,7 @@ export function useFilterText(): (filter: SearchFilter) => string {
     [
       text.trim() && `“${text.trim()}”`,
       subjectId && subjectName(subjectId),
-      topicId && topicName(topicId),
+      subjectId && topicId && topicName(subjectId, topicId),
       result && t(`common.tally.${result}`),
       dayRangeText(days),
       favorite && t('search.favorite'),

@@ -51,7 +51,7 @@ export function Topics({
     return [...new Set([...tallies.keys(), ...syllabus.map(({ id }) => id)])]
       .map(topicId => ({
         topicId,
-        name: topicName(topicId),
+        name: topicName(subjectId, topicId),
         tally: tallies.get(topicId),
         plan: suggestSet({ subjectId, topicId }),
       }))

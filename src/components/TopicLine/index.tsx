@@ -17,7 +17,7 @@ export const TopicLine = memo(function TopicLine({
   const { subjectName, topicName } = useSubjects();
   const names = new Set([
     subjectName(question.subjectId),
-    topicName(question.topicId),
+    topicName(question.subjectId, question.topicId),
   ]);
   return (
     <AppText variant="caption" tone="quiet" style={style}>

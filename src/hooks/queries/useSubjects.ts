@@ -7,20 +7,18 @@ import { useLoadState, type LoadState } from './loadState';
 export interface Syllabus {
   subjects: Subject[];
   subjectName(subjectId: string): string;
-  topicName(topicId: string): string;
+  /** A topic's id is unique only in its subject. */
+  topicName(subjectId: string, topicId: string): string;
 }
 
 const syllabusOf = memoizeOne((subjects: Subject[] = []): Syllabus => {
-  const subjectNames = new Map(subjects.map(({ id, name }) => [id, name]));
-  const topicNames = new Map(
-    subjects
-      .flatMap(subject => subject.topics)
-      .map(({ id, name }) => [id, name]),
-  );
+  const byId = new Map(subjects.map(subject => [subject.id, subject]));
   return {
     subjects,
-    subjectName: id => subjectNames.get(id) ?? id,
-    topicName: id => topicNames.get(id) ?? id,
+    subjectName: id => byId.get(id)?.name ?? id,
+    topicName: (subjectId, topicId) =>
+      byId.get(subjectId)?.topics.find(({ id }) => id === topicId)?.name ??
+      topicId,
   };
 });
 
