@@ -40,6 +40,10 @@ export function recordedFilter({ scope, source }: PoolFilter): PracticeFilter {
   };
 }
 
+export function wholeSource(source: Source): PracticeFilter {
+  return recordedFilter({ scope: [], source });
+}
+
 export function matchesFilter(
   filter: PoolFilter,
   past: Past,

@@ -1,5 +1,6 @@
 import type { History } from '../analysis/history';
 import type { QuestionStats } from '../analysis/questionStats';
+import { byMoment, type Moment } from '../byMoment';
 import type { Outcome, QuestionStat } from '../records/attempt';
 import type { Favorite } from '../records/favorite';
 import { outcomeOf, type Keys } from '../scoring';
@@ -17,18 +18,11 @@ function latestFirst(
   stats: QuestionStats,
   sealed: ReadonlySet<string>,
   isListed: (stat: QuestionStat) => boolean,
-): { at: number; stats: QuestionStat[] }[] {
-  // An attempt's questions share one moment, so only the moments need sorting.
-  const byMoment = new Map<string, QuestionStat[]>();
-  for (const stat of stats.values()) {
-    if (!isListed(stat) || sealed.has(stat.questionId)) continue;
-    const group = byMoment.get(stat.lastAt);
-    if (group) group.push(stat);
-    else byMoment.set(stat.lastAt, [stat]);
-  }
-  return [...byMoment]
-    .map(([moment, group]) => ({ at: Date.parse(moment), stats: group }))
-    .sort((a, b) => b.at - a.at);
+): Moment<QuestionStat>[] {
+  const listed = [...stats.values()].filter(
+    stat => isListed(stat) && !sealed.has(stat.questionId),
+  );
+  return byMoment(listed, stat => stat.lastAt);
 }
 
 /** The questions last answered wrongly or left blank, by local day, newest first. */
@@ -51,7 +45,7 @@ export function mistakesByDay(
       blank: 0,
     };
     days.set(day, mistakes);
-    for (const { questionId, lastResult } of moment.stats) {
+    for (const { questionId, lastResult } of moment.items) {
       mistakes.questionIds.push(questionId);
       mistakes[lastResult === 'wrong' ? 'wrong' : 'blank']++;
     }
@@ -70,7 +64,7 @@ export function needingAttention(
     sealed,
     stat => stat.needsAttention,
   )) {
-    for (const { questionId, wrong, blank } of moment.stats) {
+    for (const { questionId, wrong, blank } of moment.items) {
       (byMisses[wrong + blank] ??= []).push(questionId);
     }
   }

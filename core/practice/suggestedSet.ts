@@ -2,7 +2,7 @@ import type { QuestionStats } from '../analysis/questionStats';
 import type { QuestionStat } from '../records/attempt';
 import type { IndexEntry } from '../records/content';
 
-export const SUGGESTED_SET_SIZE = 20;
+const SUGGESTED_SET_SIZE = 20;
 
 /** A subject, or one topic of it. */
 export interface SetScope {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { History } from '../analysis/history';
 import type { QuestionStats } from '../analysis/questionStats';
+import { byMoment } from '../byMoment';
 import { outcomeSchema } from '../records/attempt';
 import type { QuestionIndex } from '../records/content';
 import type { Favorite } from '../records/favorite';
@@ -58,21 +59,13 @@ export function searchableIds(
   stats: QuestionStats,
   favorites: Favorites,
 ): string[] {
-  // An attempt's questions share one moment, so only the moments need sorting.
-  const byMoment = new Map<string, string[]>();
-  function add(questionId: string, moment: string): void {
-    const ids = byMoment.get(moment);
-    if (ids) ids.push(questionId);
-    else byMoment.set(moment, [questionId]);
-  }
-  stats.forEach((stat, id) => add(id, stat.lastAt));
-  favorites.forEach(
-    (favorite, id) => stats.has(id) || add(id, favorite.addedAt),
-  );
-  return [...byMoment.keys()]
-    .sort()
-    .reverse()
-    .flatMap(moment => byMoment.get(moment) ?? []);
+  const onlyStarred = [...favorites]
+    .filter(([questionId]) => !stats.has(questionId))
+    .map(([questionId, { addedAt }]) => ({ questionId, lastAt: addedAt }));
+  return byMoment(
+    [...stats.values(), ...onlyStarred],
+    ({ lastAt }) => lastAt,
+  ).flatMap(({ items }) => items.map(({ questionId }) => questionId));
 }
 
 function satWithin(history: History, days: DayRange): Set<string> {

@@ -26,11 +26,7 @@ export type SignedInRoutes = {
   Sitting: { attemptId: string };
   Summary: { attemptId: string };
   Result: { attemptId: string };
-  AttemptReview: {
-    attemptId: string;
-    subjectId?: string;
-    missedOnly?: boolean;
-  };
+  AttemptReview: { attemptId: string; subjectId?: string };
   Subject: { subjectId: string };
   NeedsAttention: undefined;
   Mistakes: undefined;

@@ -4,14 +4,13 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { drawAtRandom } from '../../../core/practice/draw';
-import { recordedFilter } from '../../../core/practice/filter';
+import { wholeSource } from '../../../core/practice/filter';
 import type { DayOfMistakes } from '../../../core/practice/lists';
-import { MAX_PRACTICE_QUESTIONS } from '../../../core/records/attempt';
 import { dayOf, startOfDay, type Day } from '../../../core/search/days';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { scaled, space } from '../../theme';
 import { dateText } from '../../utils/dateText';
+import { listPractice, listPracticeSize } from '../../utils/listPractice';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -42,7 +41,7 @@ export function DayCard({
   const { startPractice, starting } = useStartPractice();
   const { fontScale } = useWindowDimensions();
   const { day, questionIds } = mistakes;
-  const count = Math.min(questionIds.length, MAX_PRACTICE_QUESTIONS);
+  const count = listPracticeSize(questionIds);
   const nearDays: Record<Day, string> = {
     [today]: t('today'),
     [dayOf(startOfDay(today, -1))]: t('yesterday'),
@@ -76,11 +75,7 @@ export function DayCard({
           aria-label={`${startLabel}, ${title}`}
           busy={starting}
           onPress={() =>
-            startPractice({
-              questionIds: drawAtRandom(questionIds, count, Math.random),
-              filter: recordedFilter({ scope: [], source: 'wrong_blank' }),
-              feedback: 'immediate',
-            })
+            startPractice(listPractice(questionIds, wholeSource('wrong_blank')))
           }
         />
       </WrapRow>

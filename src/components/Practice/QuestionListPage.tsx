@@ -12,7 +12,7 @@ import { EmptyState } from '../EmptyState';
 import { Page } from '../Page';
 import { PageList } from '../PageList';
 import { PractiseThese } from '../PractiseThese';
-import { NotReady } from '../Progress/NotReady';
+import { NotReady } from '../NotReady';
 import { SkeletonCard } from '../Skeleton';
 import { TopBar } from '../TopBar';
 

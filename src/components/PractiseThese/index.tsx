@@ -1,13 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { drawAtRandom } from '../../../core/practice/draw';
-import {
-  MAX_PRACTICE_QUESTIONS,
-  type PracticeFilter,
-} from '../../../core/records/attempt';
+import type { PracticeFilter } from '../../../core/records/attempt';
 import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
 import { useStartPractice } from '../../hooks/useStartPractice';
+import { listPractice, listPracticeSize } from '../../utils/listPractice';
 import { Button } from '../Button';
 
 interface PractiseTheseProps {
@@ -24,20 +21,14 @@ export function PractiseThese({
   const { startPractice, starting } = useStartPractice();
   const sealed = useSealedQuestionIds();
   const open = questionIds.filter(id => !sealed.has(id));
-  const count = Math.min(open.length, MAX_PRACTICE_QUESTIONS);
+  const count = listPracticeSize(open);
   return (
     <Button
       icon={Play}
       label={t('review.practise', { count })}
       busy={starting}
       disabled={count === 0}
-      onPress={() =>
-        startPractice({
-          questionIds: drawAtRandom(open, count, Math.random),
-          filter: filter ?? null,
-          feedback: 'immediate',
-        })
-      }
+      onPress={() => startPractice(listPractice(open, filter))}
     />
   );
 }

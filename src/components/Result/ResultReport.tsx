@@ -8,7 +8,7 @@ import { useQuestionIndex } from '../../hooks/queries/useQuestionIndex';
 import { useSubjects } from '../../hooks/queries/useSubjects';
 import type { SignedInNavigation } from '../../navigation/routes';
 import { Deferred } from '../Deferred';
-import { NotReady } from '../Progress/NotReady';
+import { NotReady } from '../NotReady';
 import { SectionTitle } from '../SectionTitle';
 import { ExamTechnique } from './ExamTechnique';
 import { ScoreCard } from './ScoreCard';

@@ -8,6 +8,7 @@ import {
   type DayRange,
 } from '../../../core/search/days';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DropdownChip, ToggleChip } from '../Chip';
@@ -33,7 +34,7 @@ export function DayRangeChip({
   const label = dayRangeText(range);
   const close = (): void => setChoosing(false);
 
-  const today = dayOf(new Date(services.clock.now()));
+  const today = useToday();
   const daysAgo = (days: number): Day => dayOf(startOfDay(today, -days));
   const shortcuts: [string, DayRange][] = [
     [t('today'), { from: today, to: today }],

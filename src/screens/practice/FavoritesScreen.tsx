@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recordedFilter } from '../../../core/practice/filter';
+import { wholeSource } from '../../../core/practice/filter';
 import { lastStarredFirst } from '../../../core/practice/lists';
 import { QuestionListPage } from '../../components/Practice/QuestionListPage';
 import { QuestionRow } from '../../components/QuestionRow';
@@ -26,7 +26,7 @@ export function FavoritesScreen(): ReactElement {
       state={allLoaded(favoritesState, statsState)}
       rows={rows}
       questionIds={starredIds}
-      filter={recordedFilter({ scope: [], source: 'favorites' })}
+      filter={wholeSource('favorites')}
       drawQuestion={(id, question) => (
         <QuestionRow
           questionId={id}

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { recordedFilter } from '../../../core/practice/filter';
+import { wholeSource } from '../../../core/practice/filter';
 import { mistakesByDay } from '../../../core/practice/lists';
 import { DayCard } from '../../components/Practice/DayCard';
 import {
@@ -48,7 +48,7 @@ export function MistakesScreen(): ReactElement {
       state={state}
       rows={rows}
       questionIds={questionIds}
-      filter={recordedFilter({ scope: [], source: 'wrong_blank' })}
+      filter={wholeSource('wrong_blank')}
       note={sealed.size > 0 && <SealedNote />}
       drawQuestion={(id, question) => (
         <QuestionRow questionId={id} question={question} stat={stats.get(id)} />

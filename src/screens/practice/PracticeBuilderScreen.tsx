@@ -10,7 +10,7 @@ import { OpenPractices } from '../../components/Practice/OpenPractices';
 import { ScopeCard } from '../../components/Practice/ScopeCard';
 import { SourceTiles } from '../../components/Practice/SourceTiles';
 import { StartBar } from '../../components/Practice/StartBar';
-import { NotReady } from '../../components/Progress/NotReady';
+import { NotReady } from '../../components/NotReady';
 import { allLoaded } from '../../hooks/queries/loadState';
 import { useSubjects } from '../../hooks/queries/useSubjects';
 import { usePracticeChoices } from '../../hooks/usePracticeChoices';

@@ -15,7 +15,7 @@ import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { FilterChips } from '../../components/Progress/FilterChips';
 import { MethodSheet } from '../../components/Progress/MethodSheet';
-import { NotReady } from '../../components/Progress/NotReady';
+import { NotReady } from '../../components/NotReady';
 import { ProgressReport } from '../../components/Progress/ProgressReport';
 import { Segmented } from '../../components/Segmented';
 import { TopBar } from '../../components/TopBar';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttemptGone } from '../../components/AttemptGone';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
-import { NotReady } from '../../components/Progress/NotReady';
+import { NotReady } from '../../components/NotReady';
 import { ResultReport } from '../../components/Result/ResultReport';
 import { TopBar } from '../../components/TopBar';
 import { useHistory } from '../../hooks/queries/useAttempts';
@@ -20,15 +20,7 @@ export function ResultScreen({
 
   function content(): ReactElement {
     if (attempt) return <ResultReport attempt={attempt} />;
-    if (load.status !== 'ready') return <NotReady {...load} />;
-    return (
-      <EmptyState
-        illustration="clipboard"
-        title={t('gone.title')}
-        text={t('gone.text')}
-        action={{ label: t('gone.action'), onPress: () => navigation.goBack() }}
-      />
-    );
+    return load.status === 'ready' ? <AttemptGone /> : <NotReady {...load} />;
   }
 
   return (

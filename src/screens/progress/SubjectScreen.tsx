@@ -4,7 +4,7 @@ import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { FilterChips } from '../../components/Progress/FilterChips';
-import { NotReady } from '../../components/Progress/NotReady';
+import { NotReady } from '../../components/NotReady';
 import { AccuracyOverTime } from '../../components/Subject/AccuracyOverTime';
 import { SubjectSummary } from '../../components/Subject/SubjectSummary';
 import { Topics } from '../../components/Subject/Topics';

@@ -5,18 +5,18 @@ import {
   filterReview,
   type ReviewFilter,
 } from '../../../core/review/reviewedQuestions';
+import { AttemptGone } from '../../components/AttemptGone';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { NotReady } from '../../components/NotReady';
 import { Page } from '../../components/Page';
 import { PageList } from '../../components/PageList';
 import { PractiseThese } from '../../components/PractiseThese';
 import { ReviewedCard } from '../../components/Review/ReviewedCard';
 import { ReviewFilters } from '../../components/Review/ReviewFilters';
-import { Skeleton, SkeletonCard } from '../../components/Skeleton';
+import { SkeletonCard } from '../../components/Skeleton';
 import { StatusStrip } from '../../components/StatusStrip';
 import { TopBar } from '../../components/TopBar';
 import { useAttemptReview } from '../../hooks/queries/useAttemptReview';
-import { useIsOnline } from '../../hooks/useRuntime';
 import type { SignedInScreenProps } from '../../navigation/routes';
 
 export function AttemptReviewScreen({
@@ -24,13 +24,12 @@ export function AttemptReviewScreen({
   route: { params },
 }: SignedInScreenProps<'AttemptReview'>): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'review' });
-  const online = useIsOnline();
   const { status, refresh, deleted, questions, questionOf } = useAttemptReview(
     params.attemptId,
   );
   const [filter, setFilter] = useState<ReviewFilter>({
     subjectId: params.subjectId ?? null,
-    missedOnly: params.missedOnly ?? false,
+    missedOnly: false,
   });
   const shown = useMemo(
     () => filterReview(questions, filter),
@@ -64,26 +63,13 @@ export function AttemptReviewScreen({
         )
       }
     >
-      {status === 'loading' && (
-        <Skeleton>
+      {status !== 'ready' && (
+        <NotReady status={status} refresh={refresh}>
           <SkeletonCard height={280} />
           <SkeletonCard height={280} />
-        </Skeleton>
+        </NotReady>
       )}
-      {status === 'failed' && (
-        <ErrorState offline={!online} onRetry={refresh} />
-      )}
-      {status === 'ready' && deleted && (
-        <EmptyState
-          illustration="clipboard"
-          title={t('gone.title')}
-          text={t('gone.text')}
-          action={{
-            label: t('gone.action'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Review' }),
-          }}
-        />
-      )}
+      {status === 'ready' && deleted && <AttemptGone />}
       {readable && (
         <PageList
           data={shown}

@@ -7,18 +7,17 @@ import { useTranslation } from 'react-i18next';
 import type { FinishedAttempt } from '../../../core/records/attempt';
 import { DeleteAttemptSheet } from '../../components/DeleteAttemptSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { NotReady } from '../../components/NotReady';
 import { Page } from '../../components/Page';
 import { PageList } from '../../components/PageList';
 import { AttemptCard } from '../../components/Review/AttemptCard';
 import { Segmented } from '../../components/Segmented';
-import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { SkeletonRows } from '../../components/Skeleton';
 import { Tile, TileRow } from '../../components/Tile';
 import { TopBar } from '../../components/TopBar';
 import { useHistory } from '../../hooks/queries/useAttempts';
 import { useAttemptTitle } from '../../hooks/useAttemptTitle';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useIsOnline } from '../../hooks/useRuntime';
 import type { SignedInNavigation } from '../../navigation/routes';
 
 const KINDS = ['all', 'simulation', 'practice'] as const;
@@ -26,7 +25,6 @@ const KINDS = ['all', 'simulation', 'practice'] as const;
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<SignedInNavigation>();
-  const online = useIsOnline();
   const { history, status, refresh } = useHistory();
   const titleOf = useAttemptTitle();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('all');
@@ -47,14 +45,12 @@ export function ReviewScreen(): ReactElement {
     [history, kind],
   );
 
-  const whenEmpty: Record<typeof status, ReactElement> = {
-    loading: (
-      <Skeleton>
+  const whenEmpty =
+    status !== 'ready' ? (
+      <NotReady status={status} refresh={refresh}>
         <SkeletonRows />
-      </Skeleton>
-    ),
-    failed: <ErrorState offline={!online} onRetry={refresh} />,
-    ready: (
+      </NotReady>
+    ) : (
       <EmptyState
         illustration="clipboard"
         title={t(`review.empty.${kind}.title`)}
@@ -67,8 +63,7 @@ export function ReviewScreen(): ReactElement {
             }),
         }}
       />
-    ),
-  };
+    );
 
   return (
     <Page
@@ -119,7 +114,7 @@ export function ReviewScreen(): ReactElement {
             )}
           </>
         }
-        ListEmptyComponent={whenEmpty[status]}
+        ListEmptyComponent={whenEmpty}
       />
       {deletion && (
         <DeleteAttemptSheet

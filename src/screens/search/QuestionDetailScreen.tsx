@@ -4,17 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { questionHistory } from '../../../core/review/questionHistory';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { ListRow } from '../../components/ListRow';
+import { NotReady } from '../../components/NotReady';
 import { Page } from '../../components/Page';
 import { QuestionView } from '../../components/QuestionView';
 import { AnswerHistory } from '../../components/Search/AnswerHistory';
 import { SectionTitle } from '../../components/SectionTitle';
-import {
-  Skeleton,
-  SkeletonCard,
-  SkeletonRows,
-} from '../../components/Skeleton';
+import { SkeletonCard, SkeletonRows } from '../../components/Skeleton';
 import { StarButton } from '../../components/StarButton';
 import { TopBar } from '../../components/TopBar';
 import { TopicLine } from '../../components/TopicLine';
@@ -25,7 +21,6 @@ import {
 } from '../../hooks/queries/useAttempts';
 import { useQuestions } from '../../hooks/queries/useQuestions';
 import { useQuestionStats } from '../../hooks/queries/useQuestionStats';
-import { useIsOnline } from '../../hooks/useRuntime';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { attentionReasonText } from '../../utils/attentionReasonText';
 
@@ -35,7 +30,6 @@ export function QuestionDetailScreen({
 }: SignedInScreenProps<'QuestionDetail'>): ReactElement {
   const { questionId } = route.params;
   const { t } = useTranslation();
-  const online = useIsOnline();
   const { questionOf, ...textState } = useQuestions(
     useMemo(() => [questionId], [questionId]),
   );
@@ -60,14 +54,11 @@ export function QuestionDetailScreen({
         />
       }
     >
-      {status === 'loading' && (
-        <Skeleton>
+      {status !== 'ready' && (
+        <NotReady status={status} refresh={refresh}>
           <SkeletonCard height={280} />
           <SkeletonRows count={2} />
-        </Skeleton>
-      )}
-      {status === 'failed' && (
-        <ErrorState offline={!online} onRetry={refresh} />
+        </NotReady>
       )}
       {status === 'ready' && !question && (
         <EmptyState

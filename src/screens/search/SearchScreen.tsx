@@ -14,17 +14,16 @@ import {
   type SearchFilter,
 } from '../../../core/search/filter';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { NotReady } from '../../components/NotReady';
 import { Page } from '../../components/Page';
 import { FacetChips } from '../../components/Search/FacetChips';
 import { SavedFiltersButton } from '../../components/Search/SavedFiltersButton';
 import { SearchResults } from '../../components/Search/SearchResults';
 import { SearchSummary } from '../../components/Search/SearchSummary';
 import { SearchField } from '../../components/SearchField';
-import { Skeleton, SkeletonCard } from '../../components/Skeleton';
+import { SkeletonCard } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
 import { useQuestionSearch } from '../../hooks/queries/useQuestionSearch';
-import { useIsOnline } from '../../hooks/useRuntime';
 import type { SignedInScreenProps } from '../../navigation/routes';
 
 const NO_IDS: string[] = [];
@@ -79,7 +78,6 @@ function Findings({
   onSitFirst,
 }: FindingsProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'search' });
-  const online = useIsOnline();
   // Deferred, so that a letter shows in the field before the list follows it.
   const filter: SearchFilter = {
     ...NO_FILTER,
@@ -91,15 +89,13 @@ function Findings({
   const usable = status === 'ready' && !nothingToSearch;
 
   function whenEmpty(): ReactElement {
-    if (status === 'failed')
-      return <ErrorState offline={!online} onRetry={refresh} />;
-    if (status === 'loading' || (usable && searching)) {
+    if (status !== 'ready' || (usable && searching)) {
       return (
-        <Skeleton>
+        <NotReady status={usable ? 'loading' : status} refresh={refresh}>
           <SkeletonCard />
           <SkeletonCard />
           <SkeletonCard />
-        </Skeleton>
+        </NotReady>
       );
     }
     const reason = nothingToSearch ? 'nothingYet' : 'noMatch';
