@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { simulationToReopen } from '../../core/sitting/overview';
 import { useAccount } from '../hooks/useAccount';
 import { useTimeWarnings } from '../hooks/useTimeWarnings';
 import { SimulationStartScreen } from '../screens/exam/SimulationStartScreen';
@@ -42,12 +43,10 @@ function openingState({
   attempts,
   sittings,
 }: Account): PartialState<NavigationState> | undefined {
+  const exam = simulationToReopen(attempts.store.getState().running);
+  if (exam) return overTabs('Sitting', exam.id);
   const { attemptId: expiredId } = sittings.expired.getState();
-  if (expiredId) return overTabs('Result', expiredId);
-  const exam = attempts.store
-    .getState()
-    .running.find(attempt => attempt.kind === 'simulation');
-  return exam && overTabs('Sitting', exam.id);
+  return expiredId ? overTabs('Result', expiredId) : undefined;
 }
 
 export function SignedInStack(): ReactElement {

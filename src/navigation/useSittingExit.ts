@@ -1,8 +1,10 @@
 import {
   CommonActions,
+  StackActions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
 import { i18n } from '../i18n';
@@ -52,7 +54,11 @@ export function useSittingExit(navigator: Navigator): void {
       isLeaving = false;
       if (!navigator.isReady()) return;
       const ended = attempts.find(attemptId);
-      resetToTabs(navigator, ended?.id);
+      Keyboard.dismiss();
+      // Any other screen waits under the Result, with whatever was typed in it.
+      if (ended && !openSittingId(navigator))
+        navigator.dispatch(StackActions.push('Result', { attemptId }));
+      else resetToTabs(navigator, ended?.id);
       // A warning of the minutes left would now be false.
       if (ended) clearNotice();
       else showNotice(i18n.t('sitting.deletedElsewhere'), 'caution');
@@ -64,9 +70,17 @@ export function useSittingExit(navigator: Navigator): void {
         void leave(openId);
     }
 
+    /** A simulation begun on another phone must not interrupt this one. */
+    function isInExam(): boolean {
+      const openId = openSittingId(navigator);
+      return attempts.store
+        .getState()
+        .running.some(({ id, kind }) => id === openId && kind === 'simulation');
+    }
+
     const stops = [
       sittings.expired.subscribe(({ attemptId }) => {
-        if (attemptId) void leave(attemptId);
+        if (attemptId && !isInExam()) void leave(attemptId);
       }),
       attempts.store.subscribe(leaveIfEnded),
       // It can also end between a tap on Resume and the opening of its screen.

@@ -106,7 +106,7 @@ test('a simulation, from its password to a submit tapped twice', async ({
     .toMatchObject([{ state: 'submitted' }]);
 });
 
-test('time runs out under Summary, the confirmation and the image viewer', async ({
+test('time runs out under Summary, the confirmation, the image viewer and a form', async ({
   page,
   phone,
   api,
@@ -132,10 +132,20 @@ test('time runs out under Summary, the confirmation and the image viewer', async
   await phone.moveClock(30 * MINUTE);
   await expectResultOverHome(page);
 
+  await startExam(phone, SHORT);
+  await button(page, 'Esci dalla prova').click();
+  await button(page, 'Esci').click();
+  await button(page, /^Fissa un obiettivo/).click();
+  await page.getByLabel('Città').fill('Padova');
+  await phone.moveClock(30 * MINUTE);
+  await expect(page.getByText('Tempo scaduto')).toBeVisible();
+  await button(page, 'Indietro').click();
+  await expect(page.getByLabel('Città')).toHaveValue('Padova');
+
   await expect
     .poll(() => api.listAttemptChanges(0, 50))
     .toMatchObject(
-      [60, 60, 1800].map(elapsedSec => ({
+      [60, 60, 1800, 1800].map(elapsedSec => ({
         state: 'expired_submitted',
         elapsedSec,
       })),

@@ -33,7 +33,9 @@ export function GoalEditorScreen({
 
   usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
     Keyboard.dismiss();
-    if (finished.current) navigation.dispatch(action);
+    // Under a Result it cannot ask, and must not hold back the screens above.
+    if (finished.current || !navigation.isFocused())
+      navigation.dispatch(action);
     else setHeldExit(action);
   });
 
