@@ -1,6 +1,7 @@
 import type { FileFolder, StoredFile } from '../../src/services/deviceServices';
 
 const DETAILS_HEADER = 'Stored-File';
+const DOWNLOAD_LIMIT_MS = 20_000;
 
 function keyOf(name: string): string {
   return `/${encodeURIComponent(name)}`;
@@ -21,11 +22,18 @@ export function openFileFolder(folder: string): FileFolder {
     },
 
     async download(url, name) {
-      const reply = await fetch(url, { cache: 'no-store' });
+      const reply = await fetch(url, {
+        cache: 'no-store',
+        signal: AbortSignal.timeout(DOWNLOAD_LIMIT_MS),
+      });
       const body = await reply.blob();
-      if (reply.status !== 200 || body.size === 0) {
+      if (
+        reply.status !== 200 ||
+        body.size === 0 ||
+        body.type.includes('html')
+      ) {
         throw new Error(
-          `${url} answered ${reply.status} with ${body.size} bytes`,
+          `${url} answered ${reply.status} with ${body.size} bytes of ${body.type}`,
         );
       }
       const file: StoredFile = { name, bytes: body.size, savedAt: Date.now() };

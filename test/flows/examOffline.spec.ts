@@ -3,6 +3,7 @@ import {
   answerInTurn,
   button,
   FULL,
+  ONE_MINUTE,
   option,
   questionHeading,
   sendPassword,
@@ -10,6 +11,7 @@ import {
   simulationRow,
   startExam,
   submitExam,
+  unlock,
 } from './support/sitting';
 
 const WAITING = 'I risultati saranno salvati quando sarai online';
@@ -52,7 +54,7 @@ test('a downloaded simulation is sat from a cold offline start to its result', a
   let page = await phone.open();
   await phone.context.route(
     '**/images/**',
-    route => route.fulfill({ status: 404 }),
+    route => route.fulfill({ contentType: 'text/html', body: 'Wi-Fi ospiti' }),
     { times: 1 },
   );
   await simulationRow(page, SHORT.title).click();
@@ -122,4 +124,21 @@ test('an exam follows what another phone does to it', async ({
   await option(page, 0).click();
   await expect(page.getByText('eliminata da un altro telefono')).toBeVisible();
   await expect(simulationRow(page, SHORT.title)).toBeVisible();
+
+  await test.step('the other phone’s exam runs out without ending this one', async () => {
+    await unlock(page, SHORT);
+    await button(other, 'Indietro').click();
+    await startExam(secondPhone, ONE_MINUTE);
+    await expect.poll(stored).toHaveLength(3);
+    await secondPhone.kill();
+    await phone.moveClock(3 * MINUTE);
+    await expect(questionHeading(page, 1)).toBeVisible();
+    await phone.setForeground(false);
+    await phone.setForeground(true);
+    await expect
+      .poll(stored)
+      .toContainEqual(expect.objectContaining({ state: 'expired_submitted' }));
+    await answerInTurn(page, [0, 1]);
+    await expect(questionHeading(page, 2)).toBeVisible();
+  });
 });
