@@ -25,6 +25,14 @@ function latestFirst(
   return byMoment(listed, stat => stat.lastAt);
 }
 
+/** Whether these lists may be incomplete. It must not depend on the results withheld. */
+export function isWithholding(
+  stats: QuestionStats,
+  sealed: ReadonlySet<string>,
+): boolean {
+  return [...sealed].some(questionId => stats.has(questionId));
+}
+
 /** The questions last answered wrongly or left blank, by local day, newest first. */
 export function mistakesByDay(
   stats: QuestionStats,

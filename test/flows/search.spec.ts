@@ -137,4 +137,9 @@ test('mid-exam, neither Search, Favorites nor Review gives a key away', async ({
 
   await button(page, /^Rivedi le domande/).click();
   await expectSealedAndLeave(1);
+
+  await page.getByRole('tab', { name: 'Progressi' }).click();
+  await button(page, 'Il ripasso riprende dopo la consegna').click();
+  await expect(shown('non compaiono qui fino alla consegna')).toBeVisible();
+  await expect(shown('Niente da ripassare')).toHaveCount(0);
 });

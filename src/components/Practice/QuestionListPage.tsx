@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import Lock from 'lucide-react-native/icons/lock';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PracticeFilter } from '../../../core/records/attempt';
 import type { Question } from '../../../core/records/content';
@@ -14,6 +15,7 @@ import { PageList } from '../PageList';
 import { PractiseThese } from '../PractiseThese';
 import { NotReady } from '../NotReady';
 import { SkeletonCard } from '../Skeleton';
+import { StatusStrip } from '../StatusStrip';
 import { TopBar } from '../TopBar';
 
 /** Rows, and the text of their questions, come as the list scrolls. */
@@ -30,8 +32,8 @@ interface QuestionListPageProps {
   /** What "practise these" draws on. */
   questionIds: readonly string[];
   filter?: PracticeFilter;
-  /** Stays above the list, even an empty one. */
-  note?: ReactNode;
+  /** A running simulation keeps some questions off the list. */
+  withholding?: boolean;
 }
 
 export function QuestionListPage({
@@ -41,7 +43,7 @@ export function QuestionListPage({
   drawQuestion,
   questionIds,
   filter,
-  note,
+  withholding,
 }: QuestionListPageProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'practice' });
   const navigation = useNavigation<SignedInNavigation>();
@@ -73,13 +75,13 @@ export function QuestionListPage({
     );
   }
   if (rows.length === 0) {
+    const illustration = name === 'favorites' ? 'favorites' : 'allClear';
     return (
       <Page topBar={topBar} {...pullToRefresh}>
-        {note}
         <EmptyState
-          illustration={name === 'favorites' ? 'favorites' : 'allClear'}
-          title={t(`${name}.emptyTitle`)}
-          text={t(`${name}.emptyText`)}
+          illustration={withholding ? 'lock' : illustration}
+          title={t(withholding ? 'sealedTitle' : `${name}.emptyTitle`)}
+          text={t(withholding ? 'sealedNote' : `${name}.emptyText`)}
           action={{
             label: t('build'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Practice' }),
@@ -104,7 +106,9 @@ export function QuestionListPage({
         onEndReachedThreshold={1}
         ListHeaderComponent={
           <>
-            {note}
+            {withholding && (
+              <StatusStrip icon={Lock} tone="card" text={t('sealedNote')} />
+            )}
             <AppText variant="small">
               {t(`${name}.summary`, { count: questionIds.length })}
             </AppText>

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { needingAttention } from '../../../core/practice/lists';
+import { isWithholding, needingAttention } from '../../../core/practice/lists';
 import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
 import { useQuestionStats } from '../../hooks/queries/useQuestionStats';
 import { Card } from '../Card';
@@ -13,32 +14,36 @@ export function AttentionCard({
 }: {
   onOpen: () => void;
 }): ReactElement {
-  const { t } = useTranslation('translation', {
-    keyPrefix: 'progress.attention',
-  });
+  const { t } = useTranslation();
   const { stats } = useQuestionStats();
   const sealed = useSealedQuestionIds();
   const count = useMemo(
     () => needingAttention(stats, sealed).length,
     [stats, sealed],
   );
-  return (
-    <Card onPress={onOpen}>
-      {count > 0 ? (
+
+  function row(): ReactElement {
+    if (count > 0) {
+      return (
         <ListRow
           chevron
           icon={CircleAlert}
-          title={t('title', { count })}
-          subtitle={t('text')}
+          title={t('progress.attention.title', { count })}
+          subtitle={t('progress.attention.text')}
         />
-      ) : (
-        <ListRow
-          chevron
-          icon={CircleCheck}
-          iconTone="correct"
-          title={t('none')}
-        />
-      )}
-    </Card>
-  );
+      );
+    }
+    return isWithholding(stats, sealed) ? (
+      <ListRow chevron icon={Lock} title={t('practice.sealedTitle')} />
+    ) : (
+      <ListRow
+        chevron
+        icon={CircleCheck}
+        iconTone="correct"
+        title={t('progress.attention.none')}
+      />
+    );
+  }
+
+  return <Card onPress={onOpen}>{row()}</Card>;
 }

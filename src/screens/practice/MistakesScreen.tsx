@@ -1,12 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { wholeSource } from '../../../core/practice/filter';
-import { mistakesByDay } from '../../../core/practice/lists';
+import { isWithholding, mistakesByDay } from '../../../core/practice/lists';
 import { DayCard } from '../../components/Practice/DayCard';
 import {
   QuestionListPage,
   type ListedRow,
 } from '../../components/Practice/QuestionListPage';
-import { SealedNote } from '../../components/Practice/SealedNote';
 import { QuestionRow } from '../../components/QuestionRow';
 import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
 import { useQuestionStats } from '../../hooks/queries/useQuestionStats';
@@ -49,7 +48,7 @@ export function MistakesScreen(): ReactElement {
       rows={rows}
       questionIds={questionIds}
       filter={wholeSource('wrong_blank')}
-      note={sealed.size > 0 && <SealedNote />}
+      withholding={isWithholding(stats, sealed)}
       drawQuestion={(id, question) => (
         <QuestionRow questionId={id} question={question} stat={stats.get(id)} />
       )}

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import {
+  isWithholding,
   needingAttention,
   outcomesByQuestion,
 } from '../../../core/practice/lists';
 import { OutcomeTrail } from '../../components/Practice/OutcomeTrail';
 import { QuestionListPage } from '../../components/Practice/QuestionListPage';
-import { SealedNote } from '../../components/Practice/SealedNote';
 import { QuestionRow } from '../../components/QuestionRow';
 import {
   useHistory,
@@ -32,7 +32,7 @@ export function NeedsAttentionScreen(): ReactElement {
       state={state}
       rows={ids}
       questionIds={ids}
-      note={sealed.size > 0 && <SealedNote />}
+      withholding={isWithholding(stats, sealed)}
       drawQuestion={(id, question) => {
         const stat = stats.get(id);
         return (
