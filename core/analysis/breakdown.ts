@@ -77,7 +77,10 @@ const compared = new WeakMap<
 >();
 
 /** As when a new paper is downloaded: no question that was known has changed. */
-function onlyAddsTo(earlier: QuestionIndex, index: QuestionIndex): boolean {
+export function onlyAddsTo(
+  earlier: QuestionIndex,
+  index: QuestionIndex,
+): boolean {
   const last = compared.get(earlier);
   if (last?.index === index) return last.onlyAdds;
   const onlyAdds = [...earlier.values()].every(

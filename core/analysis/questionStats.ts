@@ -33,26 +33,34 @@ function statAfter(
   return stat;
 }
 
-/** Replays a history, or carries on from the stats of the attempts before it. */
+/** Gives how many questions it counted: one whose key is unknown is left out. */
+export function addAttempt(
+  stats: Map<string, QuestionStat>,
+  attempt: FinishedAttempt,
+  keys: Keys,
+): number {
+  let counted = 0;
+  attempt.questionIds.forEach((questionId, position) => {
+    const key = keys.get(questionId);
+    if (!key) return;
+    const outcome = outcomeOf(
+      attempt.answers[position] ?? null,
+      key.correctIndex,
+    );
+    stats.set(
+      questionId,
+      statAfter(stats.get(questionId), questionId, outcome, attempt),
+    );
+    counted++;
+  });
+  return counted;
+}
+
 export function replayQuestionStats(
   history: History,
   keys: Keys,
-  earlier?: QuestionStats,
 ): QuestionStats {
-  const stats = new Map(earlier);
-  for (const attempt of history) {
-    attempt.questionIds.forEach((questionId, position) => {
-      const key = keys.get(questionId);
-      if (!key) return;
-      const outcome = outcomeOf(
-        attempt.answers[position] ?? null,
-        key.correctIndex,
-      );
-      stats.set(
-        questionId,
-        statAfter(stats.get(questionId), questionId, outcome, attempt),
-      );
-    });
-  }
+  const stats = new Map<string, QuestionStat>();
+  for (const attempt of history) addAttempt(stats, attempt, keys);
   return stats;
 }

@@ -1,5 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { createStore } from 'zustand/vanilla';
+import {
+  createStatsReplay,
+  type StatsReplay,
+} from '../../core/analysis/statsReplay';
 import type { UserProfile } from '../../core/records/account';
 import { favoriteSchema, type Favorite } from '../../core/records/favorite';
 import { goalSchema, type Goal } from '../../core/records/goal';
@@ -37,6 +41,7 @@ export interface Account {
   attempts: AttemptsStore;
   sittings: Sittings;
   stopwatch: Stopwatch;
+  statsReplay: StatsReplay;
   favorites: SyncedCollection<Favorite>;
   goals: SyncedCollection<Goal>;
   choices: Choices;
@@ -163,6 +168,7 @@ export async function openAccount(
     saveFailed,
     sittings,
     stopwatch,
+    statsReplay: createStatsReplay(),
     async close() {
       sittings.stop();
       sync.stop();

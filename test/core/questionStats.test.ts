@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { replayQuestionStats } from '../../core/analysis/questionStats';
+import { createStatsReplay } from '../../core/analysis/statsReplay';
 import { finishedAttempt, keysAtA } from './sittings';
 
 const historyFor = (results: string) =>
@@ -33,18 +34,40 @@ test('a question counts each time that it is sat', () => {
   });
 });
 
-test('carrying on from earlier stats gives what a whole replay does', () => {
+test('a replay that keeps its place agrees with a whole one, and never changes stats that it gave', () => {
+  const steps = ['sit', 'delete', 'confirm', 'key', 'advance', 'read'];
+  const step = fc.tuple(fc.constantFrom(...steps), fc.nat(2), fc.nat(1));
   fc.assert(
-    fc.property(
-      fc.stringMatching(/^[CWB]{0,12}$/),
-      fc.nat(12),
-      (results, cut) => {
-        const history = historyFor(results);
-        const earlier = replayQuestionStats(history.slice(0, cut), keysAtA);
-        expect(
-          replayQuestionStats(history.slice(cut), keysAtA, earlier),
-        ).toEqual(replayQuestionStats(history, keysAtA));
-      },
-    ),
+    fc.property(fc.array(step, { minLength: 30, maxLength: 60 }), script => {
+      const replay = createStatsReplay();
+      const given = [];
+      let history = [];
+      let index = new Map();
+      for (const [action, n, correctIndex] of script) {
+        const id = `q${n}`;
+        if (action === 'sit')
+          history = [...history, finishedAttempt([n, correctIndex, null])];
+        if (action === 'delete') history = history.toSpliced(n, 1);
+        if (action === 'confirm') history = history.map(sat => ({ ...sat }));
+        if (action === 'key')
+          index = new Map(index).set(id, { id, correctIndex });
+        if (action === 'advance') replay.advance(history, index, n);
+        if (action === 'read')
+          given.push([
+            replay.statsOf(history, index),
+            replayQuestionStats(history, index),
+          ]);
+      }
+      for (const [stats, whole] of given) expect(stats).toEqual(whole);
+    }),
   );
+});
+
+test('neither the server’s copy of an attempt nor a new paper replays the history', () => {
+  const replay = createStatsReplay();
+  const [attempt] = historyFor('W');
+  const index = new Map().set('q0', { id: 'q0', correctIndex: 0 });
+  const stats = replay.statsOf([attempt], index);
+  const grown = new Map(index).set('q9', { id: 'q9', correctIndex: 0 });
+  expect(replay.statsOf([{ ...attempt, revision: 7 }], grown)).toBe(stats);
 });
