@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { FinishedAttempt } from '../../core/records/attempt';
 import type { Simulation } from '../../core/records/content';
@@ -20,7 +19,7 @@ export function useSimulationList(): LoadState & { list: ListedSimulation[] } {
   const { store } = useAccount().attempts;
   const { simulations, ...state } = useSimulations();
   const { history } = useHistory();
-  const runningIds = useStore(
+  const runningIds = useStoreOnShow(
     store,
     useShallow(
       ({ running }) =>

@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Attempt } from '../../../core/records/attempt';
 import { sheetCounts } from '../../../core/sitting/overview';
+import { useSitting } from '../../hooks/useSitting';
 import { MAX_LARGE_FONT_SCALE, space } from '../../theme';
 import { AppText } from '../AppText';
 import { Meter } from '../Meter';
 
 interface AnsweredBarProps {
-  attempt: Attempt;
+  attemptId: string;
   onBand?: boolean;
 }
 
 export function AnsweredBar({
-  attempt,
+  attemptId,
   onBand,
-}: AnsweredBarProps): ReactElement {
+}: AnsweredBarProps): ReactElement | null {
   const { t } = useTranslation();
-  const { answered, total } = sheetCounts(attempt);
+  const counts = useSitting(attemptId, attempt => {
+    const { answered, total } = sheetCounts(attempt);
+    return { answered, total };
+  });
+  if (!counts) return null;
+  const { answered, total } = counts;
   return (
     <View style={styles.row}>
       <Meter

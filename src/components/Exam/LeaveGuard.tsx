@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Attempt } from '../../../core/records/attempt';
 import { useAccount } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
+import type { SittingTerms } from '../../hooks/useSitting';
 import type { SignedInNavigation } from '../../navigation/routes';
 import { closeModals } from '../../store/modals';
 import { space } from '../../theme';
@@ -15,7 +15,11 @@ import { Sheet, type SheetControls } from '../Sheet';
 import { UnseenNote } from './UnseenNote';
 
 /** Asks before a sitting is left, whether by its button, Android's Back or the iOS swipe. */
-export function LeaveGuard({ attempt }: { attempt: Attempt }): ReactElement {
+export function LeaveGuard({
+  attempt,
+}: {
+  attempt: SittingTerms;
+}): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const navigation = useNavigation<SignedInNavigation>();
   const { sittings } = useAccount();

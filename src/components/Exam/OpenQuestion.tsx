@@ -1,10 +1,16 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import { useMemo, type ReactElement } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import type { Answer, Attempt } from '../../../core/records/attempt';
 import { isKeyShown } from '../../../core/sitting/answerSheet';
 import { useAccount } from '../../hooks/useAccount';
+import { useSitting, type SittingTerms } from '../../hooks/useSitting';
 import { useSittingQuestions } from '../../hooks/useSittingQuestions';
 import { space } from '../../theme';
 import { hapticTick } from '../../utils/hapticTick';
@@ -14,15 +20,48 @@ import { QuestionView } from '../QuestionView';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../Skeleton';
 import { QuestionHeading } from './QuestionHeading';
 
+interface OpenQuestionProps {
+  attempt: SittingTerms;
+  /** Sent back to its top at each new question. */
+  scrollRef: RefObject<ScrollView | null>;
+}
+
+interface SheetLine {
+  position: number;
+  answer: Answer;
+  marked: boolean;
+  struck: number;
+  revealed: boolean;
+}
+
+function openLine(attempt: Attempt): SheetLine {
+  const { position } = attempt;
+  return {
+    position,
+    answer: attempt.answers[position] ?? null,
+    marked: attempt.marked[position] ?? false,
+    struck: attempt.struck[position] ?? 0,
+    revealed: isKeyShown(attempt, position),
+  };
+}
+
 /** The question that a running attempt is on, with all that can be done to it. */
-export function OpenQuestion({ attempt }: { attempt: Attempt }): ReactElement {
+export function OpenQuestion({
+  attempt,
+  scrollRef,
+}: OpenQuestionProps): ReactElement | null {
   const { t } = useTranslation();
   const { sittings } = useAccount();
-  const { id, position, questionIds } = attempt;
+  const { id, questionIds } = attempt;
+  const line = useSitting(id, openLine);
+  const position = line?.position ?? 0;
   const { questionOf, status, refresh } = useSittingQuestions(questionIds);
   const questionId = questionIds[position] ?? '';
   const question = questionOf(questionId);
-  const answer = attempt.answers[position] ?? null;
+
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, position]);
 
   const act = useMemo(
     () => ({
@@ -37,21 +76,23 @@ export function OpenQuestion({ attempt }: { attempt: Attempt }): ReactElement {
     [sittings, id, position],
   );
 
+  if (!line) return null;
+  const { answer, marked, struck, revealed } = line;
   return (
     <>
       <QuestionHeading
         questionId={questionId}
         number={position + 1}
         total={questionIds.length}
-        marked={attempt.marked[position] ?? false}
+        marked={marked}
         onMark={act.mark}
       />
       {question ? (
         <QuestionView
           question={question}
           answer={answer}
-          struck={attempt.struck[position]}
-          revealed={isKeyShown(attempt, position)}
+          struck={struck}
+          revealed={revealed}
           onAnswer={act.answer}
           onStrike={act.strike}
         />

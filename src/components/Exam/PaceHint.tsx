@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { Attempt } from '../../../core/records/attempt';
 import { secondsLeft, secondsPerBlank } from '../../../core/sitting/overview';
 import { useAccount } from '../../hooks/useAccount';
+import type { SittingTerms } from '../../hooks/useSitting';
 import { useStoreOnShow } from '../../hooks/useStoreOnShow';
 import { durationText } from '../../utils/durationText';
 
@@ -9,7 +9,7 @@ import { durationText } from '../../utils/durationText';
 const LEISURELY_SEC = 5 * 60;
 
 interface PaceHintProps {
-  attempt: Attempt;
+  attempt: SittingTerms;
   blank: number;
 }
 

@@ -5,8 +5,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Attempt } from '../../../core/records/attempt';
 import { useAccount } from '../../hooks/useAccount';
+import { useSitting, type SittingTerms } from '../../hooks/useSitting';
 import { space } from '../../theme';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -17,7 +17,7 @@ import { SubmitSheet } from './SubmitSheet';
 const CROWDED_FONT_SCALE = 1.25;
 
 interface QuestionPagerProps {
-  attempt: Attempt;
+  attempt: SittingTerms;
   onSummary: () => void;
 }
 
@@ -30,7 +30,8 @@ export function QuestionPager({
   const { sittings } = useAccount();
   const { fontScale } = useWindowDimensions();
   const [finishing, setFinishing] = useState(false);
-  const { id, position } = attempt;
+  const { id } = attempt;
+  const position = useSitting(id, sitting => sitting.position) ?? 0;
 
   const previous = {
     label: t('previous'),

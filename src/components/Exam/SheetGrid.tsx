@@ -12,7 +12,7 @@ const NUMBER_WIDTH = 34;
 const FIRST_CELLS = 42;
 
 interface SheetGridProps {
-  attempt: Attempt;
+  attempt: Pick<Attempt, 'answers' | 'marked' | 'position'>;
   onOpen: (position: number) => void;
 }
 

@@ -2,6 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { sheetCounts } from '../../../core/sitting/overview';
+import { useSitting } from '../../hooks/useSitting';
 import { brand, radius, scaled } from '../../theme';
 import { AppText } from '../AppText';
 import { WrapRow } from '../WrapRow';
@@ -11,12 +13,14 @@ const STATES: readonly CellState[] = ['answered', 'blank', 'marked'];
 
 /** How many questions are in each state, beside the look that the grid gives it. */
 export function SheetLegend({
-  counts,
+  attemptId,
 }: {
-  counts: Record<CellState, number>;
-}): ReactElement {
+  attemptId: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const fills = useCellFills();
+  const counts = useSitting(attemptId, sheetCounts);
+  if (!counts) return null;
   return (
     <WrapRow accessible justify="space-between">
       {STATES.map(state => (

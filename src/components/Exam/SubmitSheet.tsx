@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Attempt } from '../../../core/records/attempt';
-import { sheetCounts } from '../../../core/sitting/overview';
 import { useAccount } from '../../hooks/useAccount';
+import type { SittingTerms } from '../../hooks/useSitting';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { SheetLegend } from './SheetLegend';
 import { UnseenNote } from './UnseenNote';
 
 interface SubmitSheetProps {
-  attempt: Attempt;
+  attempt: SittingTerms;
   visible: boolean;
   onClose: () => void;
 }
@@ -29,7 +28,7 @@ export function SubmitSheet({
       onConfirm={() => sittings.submit(attempt.id)}
       onClose={onClose}
     >
-      <SheetLegend counts={sheetCounts(attempt)} />
+      <SheetLegend attemptId={attempt.id} />
       <UnseenNote attempt={attempt} />
     </ConfirmSheet>
   );

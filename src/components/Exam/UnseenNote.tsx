@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Attempt } from '../../../core/records/attempt';
 import { sheetCounts } from '../../../core/sitting/overview';
+import { useSitting, type SittingTerms } from '../../hooks/useSitting';
 import { AppText } from '../AppText';
 
 /** Says what finishing a practice early would leave out. */
 export function UnseenNote({
   attempt,
 }: {
-  attempt: Attempt;
+  attempt: SittingTerms;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const count = sheetCounts(attempt).unseen;
-  if (attempt.kind !== 'practice' || count === 0) return null;
+  const count = useSitting(attempt.id, sheetCounts)?.unseen;
+  if (attempt.kind !== 'practice' || !count) return null;
   return (
     <AppText variant="small" tone="quiet">
       {t('sitting.practice.unseen', { count })}

@@ -24,7 +24,7 @@ export function ResumeCard({
   const styles = useStyles();
   const navigation = useNavigation<SignedInNavigation>();
   const titleOf = useAttemptTitle();
-  const attempt = useSitting(attemptId);
+  const attempt = useSitting(attemptId, whole => whole);
   if (!attempt) return null;
   return (
     <Card style={styles.card}>
@@ -39,7 +39,7 @@ export function ResumeCard({
         </View>
         <SittingTimer attempt={attempt} />
       </WrapRow>
-      <AnsweredBar attempt={attempt} />
+      <AnsweredBar attemptId={attemptId} />
       <Button
         label={t('sitting.resume')}
         variant="accent"

@@ -12,8 +12,8 @@ import { usePull } from './usePull';
 export function useHistory(): LoadState & { history: History } {
   const { store } = useAccount().attempts;
   const history = useStoreOnShow(store, state => state.history);
-  const loaded = useStore(store, state => state.historyLoaded);
-  const fetched = useStore(store, state => state.cursor !== null);
+  const loaded = useStoreOnShow(store, state => state.historyLoaded);
+  const fetched = useStoreOnShow(store, state => state.cursor !== null);
   const state = useLoadState(
     usePull('attempts'),
     loaded && (fetched || history.length > 0),
@@ -21,15 +21,8 @@ export function useHistory(): LoadState & { history: History } {
   return { history, ...state };
 }
 
-/** A running or finished attempt. A running one changes with every answer. */
-export function useAttempt(attemptId: string): Attempt | undefined {
-  const { attempts } = useAccount();
-  return useStore(attempts.store, () => attempts.find(attemptId));
-}
-
-/** Ids alone, so that a screen under the exam does not redraw with every answer. */
 export function useRunningIds(kind: Attempt['kind']): string[] {
-  return useStore(
+  return useStoreOnShow(
     useAccount().attempts.store,
     useShallow(state =>
       state.running

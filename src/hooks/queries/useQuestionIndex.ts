@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import type { QuestionIndex } from '../../../core/records/content';
 import { useAccount } from '../useAccount';
 import { useStoreOnShow } from '../useStoreOnShow';
@@ -9,8 +8,8 @@ import { usePull } from './usePull';
 export function useQuestionIndex(): LoadState & { index: QuestionIndex } {
   const { store } = useAccount().index;
   const index = useStoreOnShow(store, state => state.entries);
-  const loaded = useStore(store, state => state.loaded);
-  const fetched = useStore(store, state => state.cursor !== null);
+  const loaded = useStoreOnShow(store, state => state.loaded);
+  const fetched = useStoreOnShow(store, state => state.cursor !== null);
   const state = useLoadState(usePull('index'), fetched || index.size > 0);
   return { index, ...state, status: loaded ? state.status : 'loading' };
 }

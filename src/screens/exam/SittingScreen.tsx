@@ -1,6 +1,6 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import X from 'lucide-react-native/icons/x';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AnsweredBar } from '../../components/Exam/AnsweredBar';
@@ -12,7 +12,7 @@ import { SittingTimer } from '../../components/Exam/SittingTimer';
 import { IconButton } from '../../components/IconButton';
 import { TopBar } from '../../components/TopBar';
 import { useAttention } from '../../hooks/useAttention';
-import { useSitting } from '../../hooks/useSitting';
+import { sittingTerms, useSitting } from '../../hooks/useSitting';
 import { useStayAwake } from '../../hooks/useStayAwake';
 import type { SignedInScreenProps } from '../../navigation/routes';
 
@@ -22,17 +22,17 @@ export function SittingScreen({
 }: SignedInScreenProps<'Sitting'>): ReactElement | null {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const { attemptId } = route.params;
-  const attempt = useSitting(attemptId);
+  const attempt = useSitting(attemptId, sitting => ({
+    ...sittingTerms(sitting),
+    isLast: sitting.position === sitting.questionIds.length - 1,
+  }));
   useAttention({ attemptId, onQuestion: true });
   useStayAwake();
 
   const scroll = useRef<ScrollView>(null);
-  useLayoutEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [attempt?.position]);
 
   if (!attempt) return null;
-  const isLast = attempt.position === attempt.questionIds.length - 1;
+  const { isLast } = attempt;
   const openSummary = (): void => navigation.navigate('Summary', { attemptId });
   return (
     <>
@@ -60,12 +60,12 @@ export function SittingScreen({
               />
             }
           >
-            <AnsweredBar onBand attempt={attempt} />
+            <AnsweredBar onBand attemptId={attemptId} />
           </TopBar>
         }
         footer={<QuestionPager attempt={attempt} onSummary={openSummary} />}
       >
-        <OpenQuestion attempt={attempt} />
+        <OpenQuestion attempt={attempt} scrollRef={scroll} />
       </SittingPage>
       <LeaveGuard attempt={attempt} />
     </>

@@ -16,7 +16,7 @@ import { TopBar } from '../../components/TopBar';
 import { WrapRow } from '../../components/WrapRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useAttention } from '../../hooks/useAttention';
-import { useSitting } from '../../hooks/useSitting';
+import { sittingTerms, useSitting } from '../../hooks/useSitting';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { scaled, space } from '../../theme';
 
@@ -29,7 +29,13 @@ export function SummaryScreen({
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const { attemptId } = route.params;
   const { sittings } = useAccount();
-  const attempt = useSitting(attemptId);
+  const attempt = useSitting(attemptId, sitting => ({
+    ...sittingTerms(sitting),
+    answers: sitting.answers,
+    marked: sitting.marked,
+    position: sitting.position,
+    blank: sheetCounts(sitting).blank,
+  }));
   const [confirming, setConfirming] = useState(false);
   useAttention({ attemptId, onQuestion: false });
 
@@ -47,7 +53,6 @@ export function SummaryScreen({
   );
 
   if (!attempt) return null;
-  const counts = sheetCounts(attempt);
   return (
     <>
       <SittingPage
@@ -74,11 +79,11 @@ export function SummaryScreen({
         }
       >
         <View style={styles.overview}>
-          <SheetLegend counts={counts} />
+          <SheetLegend attemptId={attemptId} />
           <AppText variant="caption" tone="quiet">
             {t('summary.place', { number: attempt.position + 1 })}{' '}
-            {attempt.kind === 'simulation' && counts.blank > 0 && (
-              <PaceHint attempt={attempt} blank={counts.blank} />
+            {attempt.kind === 'simulation' && attempt.blank > 0 && (
+              <PaceHint attempt={attempt} blank={attempt.blank} />
             )}
           </AppText>
         </View>
