@@ -1,30 +1,34 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { paletteStyles, space, usePalette } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { space, usePalette } from '../../theme';
 
-/** The ground of whatever floats at the foot of a tab: the content fades out behind it. */
-export function FootFade(): ReactElement {
-  const styles = useStyles();
-  const { page } = usePalette();
+interface FootFadeProps {
+  ground?: 'page' | 'card';
+  /** For content that ends at the parent's top, rather than running under it. */
+  above?: boolean;
+}
+
+/** Fills a footer or the tab bar's dock with a ground that the content fades into. */
+export function FootFade({
+  ground = 'page',
+  above,
+}: FootFadeProps): ReactElement {
+  const color = usePalette()[ground];
   return (
-    <View style={styles.ground}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.frame, above && styles.above]}
+    >
       {/* Plain `transparent` is black, and would fade through grey on a phone. */}
-      <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
-      <View style={styles.solid} />
+      <LinearGradient colors={[`${color}00`, color]} style={styles.fade} />
+      <View style={[styles.solid, { backgroundColor: color }]} />
     </View>
   );
 }
 
-const useStyles = paletteStyles(palette => ({
-  ground: {
-    position: 'absolute',
-    top: -space.md,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    pointerEvents: 'none',
-  },
-  fade: { height: space.xl },
-  solid: { flex: 1, backgroundColor: palette.page },
-}));
+const styles = StyleSheet.create({
+  frame: { pointerEvents: 'none' },
+  above: { top: -space.md },
+  fade: { height: space.md },
+  solid: { flex: 1 },
+});

@@ -77,7 +77,7 @@ export function Page({
       {!!footer && (
         <KeyboardStickyView offset={{ opened: covered }}>
           <View style={[!isTab && styles.footer, { paddingBottom: covered }]}>
-            {isTab && <FootFade />}
+            {isTab && <FootFade above />}
             <View
               onLayout={event =>
                 setFooterHeight(event.nativeEvent.layout.height)

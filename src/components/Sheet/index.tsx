@@ -23,6 +23,7 @@ import {
 } from '../../theme';
 import { AppText } from '../AppText';
 import { Dismissible } from '../Dismissible';
+import { FootFade } from '../FootFade';
 import { IconButton } from '../IconButton';
 
 const SLIDE_MS = 220;
@@ -122,7 +123,10 @@ export function Sheet({
             <View style={[styles.content, styles.listContent]}>{children}</View>
           )}
           {!!footer && (
-            <View style={[styles.content, styles.footer]}>{footer}</View>
+            <View style={[styles.content, styles.footer]}>
+              <FootFade above ground="card" />
+              {footer}
+            </View>
           )}
         </View>
       </KeyboardAvoidingView>
