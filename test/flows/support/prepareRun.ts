@@ -1,11 +1,12 @@
 import { mkdir, rm } from 'node:fs/promises';
+import type { FullConfig } from '@playwright/test';
 import { seedDatabase } from '../../../dev/database/seed';
 import { buildWebBundle } from '../../../dev/host/metro';
 import { createTestDatabase } from '../../support/testDatabase';
 import { BUNDLE_FILE, RUN_FOLDER } from './run';
 
 /** Once a run: the bundle, and a seeded database for each flow to copy. */
-export default async function prepareRun() {
+export default async function prepareRun({ metadata }: FullConfig) {
   await mkdir(RUN_FOLDER, { recursive: true });
   const template = await createTestDatabase();
   process.env.CORSIA_FLOW_TEMPLATE = template.name;
@@ -16,7 +17,7 @@ export default async function prepareRun() {
 
   try {
     await Promise.all([
-      buildWebBundle(BUNDLE_FILE, 'development'),
+      buildWebBundle(BUNDLE_FILE, metadata.bundle ?? 'development'),
       seedDatabase(template.db),
     ]);
     // PostgreSQL copies a database only while nobody is connected to it.
