@@ -11,5 +11,14 @@ test.each([
   ['a pasted code replaces a whole one', '999999', '999999012345', '012345'],
   ['autofill completes what was begun', '01', '012345', '012345'],
 ])('%s', (_case, before, text, after) => {
-  expect(typedCode(before, text)).toBe(after);
+  expect(typedCode(before, text, false)).toBe(after);
+});
+
+test.each([
+  ['is typed over', '123456', '1234567', '7'],
+  ['is typed over only once', '7', '78', '78'],
+  ['can be corrected', '123456', '12345', '12345'],
+  ['outlasts a letter', '123456', '123456a', '123456'],
+])('a refused code %s', (_case, before, text, after) => {
+  expect(typedCode(before, text, true)).toBe(after);
 });

@@ -36,12 +36,12 @@ export function CodeField<Values extends FieldValues>({
   const code: string = field.value;
   const openBox = Math.min(code.length, CODE_LENGTH - 1);
   const hint = t('hint', FIGURES);
-  const error =
-    fieldState.error &&
-    t(fieldState.error.type === 'invalid_format' ? 'short' : 'wrong', FIGURES);
+  const refused =
+    fieldState.invalid && fieldState.error?.type !== 'invalid_format';
+  const error = fieldState.error && t(refused ? 'wrong' : 'short', FIGURES);
 
   function type(text: string): void {
-    const typed = typedCode(code, text);
+    const typed = typedCode(code, text, refused);
     if (typed === code) return;
     field.onChange(typed);
     if (typed.length === CODE_LENGTH) onComplete();

@@ -4,10 +4,15 @@ function firstDigits(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
-/** What the field holds after an edit. A whole pasted code replaces what was there. */
-export function typedCode(before: string, text: string): string {
+/** What the field holds after an edit. A whole pasted code, or a digit after a refused one, starts afresh. */
+export function typedCode(
+  before: string,
+  text: string,
+  refused: boolean,
+): string {
   const added = firstDigits(text.slice(before.length));
-  return text.startsWith(before) && added.length === CODE_LENGTH
-    ? added
-    : firstDigits(text);
+  const afresh =
+    added.length === CODE_LENGTH ||
+    (refused && before.length === CODE_LENGTH && added !== '');
+  return afresh && text.startsWith(before) ? added : firstDigits(text);
 }
