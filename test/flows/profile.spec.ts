@@ -38,7 +38,13 @@ test('confirming an enrolled address, long after registering, unlocks its simula
   await expect(page.getByText('registrazione è scaduto')).toBeVisible();
   await button(page, 'Invia un nuovo codice').click();
   await expect(button(page, /^Nuovo codice tra/)).toBeDisabled();
-  await field(page, 'Codice').fill(await school.mailbox.nextCode(user.email));
+  await button(page, 'Indietro').click();
+  await button(page, 'Conferma l’e-mail').click();
+  await expect(page.getByText('Scrivi il codice inviato a')).toBeVisible();
+  const code = await school.mailbox.nextCode(user.email);
+  await field(page, 'Codice').fill(code === '000000' ? '111111' : '000000');
+  await expectAlert(page, 'Codice errato');
+  await page.keyboard.type(code);
   await expect(page.getByText('Iscrizione attiva')).toBeVisible();
   await tab(page, 'Simulazioni').click();
   await expect(row).not.toContainText('Solo iscritti');
@@ -94,7 +100,7 @@ test('unsent work waits for its own account, and the next user sees none of it',
   await tab(page, 'Profilo').click();
   await expect(page.getByText(classmate.email)).toBeVisible();
   await button(page, 'Esci').click();
-  await expect(page.getByRole('dialog')).not.toContainText(/inviato|in corso/);
+  await expect(page.getByRole('dialog')).not.toContainText(/inviate|in corso/);
   await button(page, 'Esci dall’account').click();
   expect(await classmate.api.listAttemptChanges(0, 50)).toEqual([]);
   expect(await api.listAttemptChanges(0, 50)).toEqual([]);

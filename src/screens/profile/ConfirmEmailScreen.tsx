@@ -13,12 +13,14 @@ import { FormPage } from '../../components/FormPage';
 import { ResendCode } from '../../components/ResendCode';
 import { useProfile, useProfileRefresh } from '../../hooks/queries/useProfile';
 import { useAccount } from '../../hooks/useAccount';
+import { useChoice } from '../../hooks/useChoice';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSubmission } from '../../hooks/useSubmission';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { showNotice } from '../../store/notice';
 
 const codeOnlySchema = z.object({ code: codeSchema });
+const timeSchema = z.number();
 
 export function ConfirmEmailScreen({
   navigation,
@@ -28,9 +30,12 @@ export function ConfirmEmailScreen({
   const { clock } = useRuntime().services;
   const { email, emailConfirmed, enrolled, createdAt } = useProfile();
   // Opening the screen sends nothing: a new code would void the one being read.
-  const [sentAt, setSentAt] = useState(() =>
-    Math.min(Date.parse(createdAt), clock.now()),
+  const [lastSentAt, rememberSentAt] = useChoice(
+    'emailCodeSentAt',
+    timeSchema,
+    Date.parse(createdAt),
   );
+  const [sentAt, setSentAt] = useState(() => Math.min(lastSentAt, clock.now()));
   const expired = !isCodeAlive({ sentAt, wrongTries: 0 }, clock.now());
   const form = useForm<{ code: string }>({
     resolver: zodResolver(codeOnlySchema),
@@ -59,6 +64,7 @@ export function ConfirmEmailScreen({
       send={() => api.resendEmailCode()}
       onSent={time => {
         setSentAt(time);
+        rememberSentAt(time);
         form.resetField('code');
       }}
     />
