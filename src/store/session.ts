@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SignIn, Tokens } from '../../core/records/account';
+import { isOutage } from '../../core/refusal';
 import type { TokenKeeper } from '../services/api/Api';
 import type { DeviceServices } from '../services/deviceServices';
 import { forgetSignIn, readSignIn, saveSignIn } from '../services/savedSignIn';
@@ -27,6 +28,8 @@ export interface Session {
 interface OpenSignIn {
   account: Account;
   tokens: TokenKeeper;
+  /** "Delete account" was sent and got no verdict. If the sign-in ends next, it went through. */
+  mayBeErased?: boolean;
 }
 
 export function createSession(
@@ -49,11 +52,15 @@ export function createSession(
       current: () => latest,
       async replace(tokens) {
         latest = tokens;
-        if (current?.tokens === keeper)
-          await saveSignIn(secureStorage, { ...tokens, profile });
+        if (current?.tokens !== keeper) return;
+        current.mayBeErased = false;
+        await saveSignIn(secureStorage, { ...tokens, profile });
       },
       expire() {
-        if (current?.tokens === keeper) void close(profile.email);
+        if (current?.tokens !== keeper) return;
+        void (current.mayBeErased
+          ? wipe(current.account)
+          : close(profile.email));
       },
     };
     return keeper;
@@ -95,6 +102,12 @@ export function createSession(
     await closing;
   }
 
+  async function wipe(account: Account): Promise<void> {
+    await close(null);
+    lastClosed = undefined;
+    await account.wipe();
+  }
+
   return {
     store,
     async restore() {
@@ -117,11 +130,16 @@ export function createSession(
       await close(null);
     },
     async eraseAccount(password) {
-      const account = current?.account;
-      await account?.api.eraseAccount(password);
-      await close(null);
-      lastClosed = undefined;
-      await account?.wipe();
+      const signIn = current;
+      if (!signIn) return;
+      const { online } = presence.store.getState();
+      try {
+        await signIn.account.api.eraseAccount(password);
+      } catch (error) {
+        if (online && isOutage(error)) signIn.mayBeErased = true;
+        throw error;
+      }
+      await wipe(signIn.account);
     },
   };
 }

@@ -61,6 +61,35 @@ test('deleting the account leaves nothing of it on the phone', async () => {
   expect([phone.secrets.size, phone.folder.files.size]).toEqual([0, 0]);
 });
 
+test('a deletion whose reply is lost still clears the phone', async () => {
+  const { phone, clock } = await openSchool();
+  const { session } = phone.runtime;
+  await phone.answer(await phone.startExam(), [0]);
+  const records = phone.storage('records');
+  phone.network.inject({ on: 'eraseAccount', times: 1, loseReply: true });
+  await expect(session.eraseAccount(ACCOUNT_PASSWORD)).rejects.toThrow();
+  await expect(phone.account.profile.pull()).rejects.toThrow();
+  await clock.advance(MINUTE);
+  expect(records.values.size).toBe(0);
+  expect(session.store.getState().expiredEmail).toBeNull();
+});
+
+test('a deletion tried offline costs no work when the sign-in later expires', async () => {
+  const { phone, backend, clock } = await openSchool();
+  const id = await phone.startExam();
+  phone.setOffline(true);
+  await phone.answer(id, [2]);
+  await expect(
+    phone.runtime.session.eraseAccount(ACCOUNT_PASSWORD),
+  ).rejects.toThrow();
+  backend.expireSessions();
+  phone.setOffline(false);
+  await clock.advance(MINUTE);
+  expect(phone.runtime.session.store.getState().expiredEmail).toBe(CANDIDATE);
+  await phone.signIn(CANDIDATE);
+  expect(phone.attempts[0].answers[0]).toBe(2);
+});
+
 test('a confirmation whose reply is lost succeeds at the next try', async () => {
   const { phone, backend } = await openSchool();
   const { confirmEmail, store } = phone.account.profile;
