@@ -44,6 +44,9 @@ const backend = new MemoryBackend({
   },
 });
 
+// On a fresh clone, the first launch also compiles the whole app.
+jest.setTimeout(180_000);
+
 let app: typeof TestingLibrary;
 
 /** A new process over what the phone has stored. The old one is never unmounted, and its timers never fire. */
