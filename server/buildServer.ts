@@ -2,7 +2,6 @@ import compress from '@fastify/compress';
 import Fastify, {
   LogController,
   type FastifyInstance,
-  type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify';
 import { sweepHourly } from './accounts/sweep';
@@ -17,6 +16,7 @@ import { mailInBackground } from './mail/background';
 import type { Mailer } from './mail/Mailer';
 import { routes } from './routes';
 import type { ServerSettings } from './settings';
+import { LastSaves } from './work/lastSaves';
 
 export interface ServerParts {
   /** Already migrated. Closing the server leaves it open. */
@@ -29,13 +29,8 @@ export interface ServerParts {
 
 const KB = 1024;
 
-function isTooFrequentToLog({ method, url }: FastifyRequest): boolean {
-  return (
-    (method === 'PUT' && url === '/attempts') ||
-    url === '/health' ||
-    url.startsWith('/images/')
-  );
-}
+const TOO_FREQUENT_TO_LOG =
+  /^(PUT \/attempts|POST \/auth\/refresh|GET \/(attempts\?|images\/|health))/;
 
 export async function buildServer({
   db,
@@ -47,7 +42,8 @@ export async function buildServer({
   const app = Fastify({
     logger,
     logController: new LogController({
-      disableRequestLogging: isTooFrequentToLog,
+      disableRequestLogging: ({ method, url }) =>
+        TOO_FREQUENT_TO_LOG.test(`${method} ${url}`),
     }),
     trustProxy: settings.trustedProxies,
     bodyLimit: 16 * KB,
@@ -64,6 +60,7 @@ export async function buildServer({
     settings,
     now,
     catalogs: new CatalogCache(db),
+    lastSaves: new LastSaves(),
     postMail: mailInBackground(app, mailer),
   };
 

@@ -57,7 +57,7 @@ export async function readCaller(
   db: Queries,
   sessionId: string,
 ): Promise<Caller> {
-  const row = await selectCaller(db, sessionId);
+  const [row] = await selectCaller(db, sessionId);
   if (!row) throw signedOut();
   return callerFromRow(row);
 }

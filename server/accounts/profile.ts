@@ -21,7 +21,7 @@ export async function readProfile(
   db: Queries,
   sessionId: string,
 ): Promise<UserProfile> {
-  const row = await selectProfile(db, sessionId);
+  const [row] = await selectProfile(db, sessionId);
   if (!row) throw signedOut();
   const { uid, enrolled, dataEpoch } = callerFromRow(row);
   return {

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { sha256Hex } from '../../core/paperPassword';
 import type { Context } from '../context';
-import type { Queries } from '../db/database';
+import { preparedStatement, type Queries } from '../db/database';
 import { signedOut } from './caller';
 import { keyedHash } from './secrets';
 
@@ -30,6 +30,16 @@ export async function openSession(
   return { id, refreshToken };
 }
 
+const rotateToken = preparedStatement<
+  [hash: string, successorHash: string, now: Date, expiresAt: Date],
+  { id: string }
+>(
+  'rotate token',
+  `update sessions set token_hash = $2, previous_token_hash = $1, expires_at = $4
+   where (token_hash = $1 or previous_token_hash = $1) and expires_at > $3
+   returning id`,
+);
+
 /**
  * A token stays good until its successor is used, and always has the same
  * successor. So neither a lost reply nor a request that arrives after its own
@@ -41,17 +51,13 @@ export async function rotateSession(
 ): Promise<Session> {
   const hash = sha256Hex(refreshToken);
   const successor = keyedHash(settings, 'refresh', refreshToken);
-  const session = await db
-    .updateTable('sessions')
-    .set({
-      token_hash: sha256Hex(successor),
-      previous_token_hash: hash,
-      expires_at: new Date(now() + IDLE_LIFETIME_MS),
-    })
-    .where(eb => eb.or({ token_hash: hash, previous_token_hash: hash }))
-    .where('expires_at', '>', new Date(now()))
-    .returning('id')
-    .executeTakeFirst();
+  const [session] = await rotateToken(
+    db,
+    hash,
+    sha256Hex(successor),
+    new Date(now()),
+    new Date(now() + IDLE_LIFETIME_MS),
+  );
   if (!session) throw signedOut();
   return { id: session.id, refreshToken: successor };
 }

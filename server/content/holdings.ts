@@ -38,25 +38,26 @@ export async function loadHoldings(
   catalog: Catalog,
   questionIds: readonly string[],
 ): Promise<Holdings> {
-  const allInBank = questionIds.every(id => {
+  const beyondBank = questionIds.filter(id => {
     const question = catalog.questions.get(id);
-    return !question || isInBank(question, caller.enrolled);
+    return question && !isInBank(question, caller.enrolled);
   });
-  if (allInBank) return NO_HOLDINGS;
+  if (beyondBank.length === 0) return NO_HOLDINGS;
 
   const favorites = await db
     .selectFrom('favorites')
     .select('question_id')
     .where('uid', '=', caller.uid)
     .execute();
-  // Ids hold no comma, and splitting is far quicker than the driver's array parser.
   const { rows: attempts } = await sql<{
     state: Attempt['state'];
     simulation_id: string | null;
-    ids: string;
+    ids: string[];
   }>`
-    select state, simulation_id, string_agg(array_to_string(question_ids, ','), ',') as ids
-    from attempts where uid = ${caller.uid} group by state, simulation_id
+    select distinct state, simulation_id, to_jsonb(array(
+      select held from unnest(question_ids) held where held = any(${beyondBank}::text[])
+    )) as ids
+    from attempts where uid = ${caller.uid}
   `.execute(db);
   return {
     ...(await loadUnlocks(db, caller, catalog)),
@@ -65,7 +66,7 @@ export async function loadHoldings(
       state,
       questionIds:
         simulation_id === null
-          ? ids.split(',')
+          ? ids
           : (catalog.simulations.get(simulation_id)?.questionIds ?? []),
     })),
   };

@@ -12,7 +12,20 @@ export async function loadQuestions(
 ): Promise<Question[]> {
   const rows = await db
     .selectFrom('questions')
-    .selectAll()
+    .select([
+      'id',
+      'subject_id',
+      'topic_id',
+      'stem',
+      // The driver reads JSON far quicker than arrays.
+      sql<string[]>`to_json(options)`.as('options'),
+      'correct_index',
+      'commentary',
+      'images',
+      'free',
+      'published',
+      'revision',
+    ])
     .where('id', '=', sql<string>`any(${ids})`)
     .execute();
   const rowsById = new Map(rows.map(row => [row.id, row]));

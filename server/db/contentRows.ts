@@ -7,6 +7,7 @@ export type QuestionRow = Omit<
   Selectable<Tables['questions']>,
   'option_order' | 'sheet_code'
 >;
+type ExposureColumn = 'first_in_bank_at' | 'ever_in_free_bank';
 export type SimulationRow = Selectable<Tables['simulations']>;
 
 /**
@@ -25,7 +26,9 @@ export async function raiseContentRevision(
 }
 
 /** Its images are as stored: URLs and hashes. */
-export function questionFromRow(row: QuestionRow): Question {
+export function questionFromRow(
+  row: Omit<QuestionRow, ExposureColumn>,
+): Question {
   return {
     id: row.id,
     subjectId: row.subject_id,
@@ -42,7 +45,7 @@ export function questionFromRow(row: QuestionRow): Question {
 }
 
 export function exposureFromRow(
-  row: Pick<QuestionRow, 'first_in_bank_at' | 'ever_in_free_bank'>,
+  row: Pick<QuestionRow, ExposureColumn>,
 ): Exposure {
   return {
     firstInBankAt: row.first_in_bank_at?.getTime() ?? null,

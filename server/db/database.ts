@@ -1,6 +1,7 @@
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import { Pool, type QueryResultRow } from 'pg';
 import type { Tables } from './tables';
+import { closeOverdueConnections } from './timeLimit';
 
 const POOL_SIZE = 10;
 const CONNECTION_WAIT_MS = 5_000;
@@ -23,14 +24,17 @@ export class Database extends Kysely<Tables> {
   }
 }
 
-/** Connects on first use. Close it with `destroy()`. */
-export function openDatabase(url: string): Database {
+/** Connects on first use. Close it with `destroy()`. A query or transaction fails once past the time limit. */
+export function openDatabase(url: string, timeLimitMs?: number): Database {
   const pool = new Pool({
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     keepAlive: true,
+    // PostgreSQL would otherwise go on waiting for a lock after its client had left.
+    statement_timeout: timeLimitMs,
   });
+  if (timeLimitMs) closeOverdueConnections(pool, timeLimitMs);
   // A dropped connection fails its own query and is replaced. Unheard, its event would end the process.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
@@ -44,11 +48,11 @@ export function preparedStatement<
 >(
   name: string,
   text: string,
-): (db: Queries, ...values: Values) => Promise<Row | undefined> {
+): (db: Queries, ...values: Values) => Promise<Row[]> {
   return async (db, ...values) => {
     const { rows } = await (db instanceof Database
       ? db.pool.query<Row, unknown[]>({ name, text, values })
       : db.executeQuery<Row>(CompiledQuery.raw(text, values)));
-    return rows[0];
+    return rows;
   };
 }

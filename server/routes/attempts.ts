@@ -11,17 +11,15 @@ import { inUsersTurn } from '../accounts/caller';
 import type { Routes } from '../context';
 import { DONE, doneSchema } from '../http/json';
 import { answers } from '../http/openApi';
-import {
-  isAttemptDeleted,
-  listAttemptChanges,
-  markAttemptsDeleted,
-} from '../work/attemptHistory';
+import { listAttemptChanges } from '../work/attemptChanges';
+import { isAttemptDeleted, markAttemptsDeleted } from '../work/attemptHistory';
 import { saveAttempt } from '../work/saveAttempt';
 import { changesQuerySchema, recordParamsSchema } from './params';
 
 const MAX_ATTEMPT_BYTES = 512 * 1024;
 
-export const saveRoute: Routes = async (app, context) => {
+/** What phones ask all through an exam. Each checks its sign-in within its own statement. */
+export const sittingRoutes: Routes = async (app, context) => {
   app.put(
     '/attempts',
     {
@@ -33,11 +31,9 @@ export const saveRoute: Routes = async (app, context) => {
         response: answers(attemptSchema),
       },
     },
-    ({ sessionId, body }) => saveAttempt(context, sessionId, body),
+    ({ sessionId, body }) => saveAttempt(context, { sessionId, upload: body }),
   );
-};
 
-export const attemptRoutes: Routes = async (app, { db, catalogs }) => {
   app.get(
     '/attempts',
     {
@@ -49,11 +45,12 @@ export const attemptRoutes: Routes = async (app, { db, catalogs }) => {
         response: answers(z.array(z.union([attemptSchema, removalSchema]))),
       },
     },
-    async ({ caller, query }) => {
-      const { simulations } = await catalogs.atLeast(caller.contentRevision);
-      return listAttemptChanges(db, caller.uid, simulations, query);
-    },
+    ({ sessionId, query }) => listAttemptChanges(context, sessionId, query),
   );
+};
+
+export const attemptRoutes: Routes = async (app, context) => {
+  const { db, catalogs } = context;
 
   app.delete(
     '/attempts/:id',
@@ -85,10 +82,9 @@ export const attemptRoutes: Routes = async (app, { db, catalogs }) => {
         response: answers(z.array(questionStatSchema)),
       },
     },
-    async ({ caller: { uid, contentRevision } }) => {
-      const { simulations, questions } =
-        await catalogs.atLeast(contentRevision);
-      const all = await listAttemptChanges(db, uid, simulations, {});
+    async ({ sessionId, caller }) => {
+      const { questions } = await catalogs.atLeast(caller.contentRevision);
+      const all = await listAttemptChanges(context, sessionId, {});
       const history = historyOf(all.filter(change => 'kind' in change));
       return [...replayQuestionStats(history, questions).values()];
     },

@@ -3,7 +3,7 @@ import { sessionIdOf } from '../accounts/accessTokens';
 import { readCaller, type Caller } from '../accounts/caller';
 import type { Routes } from '../context';
 import { accountRoutes } from './account';
-import { attemptRoutes, saveRoute } from './attempts';
+import { attemptRoutes, sittingRoutes } from './attempts';
 import { authRoutes } from './auth';
 import { favoriteRoutes } from './favorites';
 import { goalRoutes } from './goals';
@@ -38,8 +38,9 @@ const routesWithToken: Routes = async (app, context) => {
     const { authorization } = request.headers;
     request.sessionId = sessionIdOf(app.jwt, authorization, context.now());
   });
-  // A save reads its caller together with the stored attempt, in one round trip.
-  await app.register(saveRoute, context).register(routesWithCaller, context);
+  await app
+    .register(sittingRoutes, context)
+    .register(routesWithCaller, context);
 };
 
 export const routes: Routes = async (app, context) => {

@@ -32,8 +32,16 @@ export const questionRoutes: Routes = async (app, context) => {
         response: answers(z.array(subjectSchema)),
       },
     },
-    async ({ caller }) =>
-      (await catalogs.atLeast(caller.contentRevision)).subjects,
+    async ({ caller }, reply) => {
+      const { bodies, subjects } = await catalogs.atLeast(
+        caller.contentRevision,
+      );
+      sendPacked(
+        reply,
+        await bodies.get('subjects', async () => packJson(subjects)),
+      );
+      return reply;
+    },
   );
 
   app.get(

@@ -1,11 +1,4 @@
 import { sql, type Transaction } from 'kysely';
-import type { Attempt } from '../../core/records/attempt';
-import type { Removal } from '../../core/records/fields';
-import {
-  attemptFromRow,
-  type AttemptRow,
-  type Papers,
-} from '../db/attemptRows';
 import type { Queries } from '../db/database';
 import type { Tables } from '../db/tables';
 
@@ -22,35 +15,6 @@ export async function takeRevisions(
     .returning('attempt_revision')
     .executeTakeFirstOrThrow();
   return last - count + 1;
-}
-
-/** One statement, so that attempts and removals come from the same instant. Without `since`, attempts only. */
-export async function listAttemptChanges(
-  db: Queries,
-  uid: string,
-  papers: Papers,
-  { since, limit }: { since?: number; limit?: number },
-): Promise<(Attempt | Removal)[]> {
-  const { rows } = await sql<
-    AttemptRow | { id: string; revision: number; sheet: null }
-  >`
-    select page.*, simulation_id, question_ids, state, score, sheet
-    from (
-      select uid, id, revision from attempts
-      where uid = ${uid} and revision > ${since ?? 0}::bigint
-      union all
-      select uid, id, revision from deleted_attempts
-      where uid = ${uid} and revision > ${since ?? 0}::bigint and ${since !== undefined}
-      order by revision limit ${limit ?? null}
-    ) page
-    left join attempts using (uid, id)
-    order by page.revision
-  `.execute(db);
-  return rows.map(row =>
-    row.sheet === null
-      ? { id: row.id, deleted: true, revision: row.revision }
-      : attemptFromRow(row, papers),
-  );
 }
 
 export async function isAttemptDeleted(

@@ -1,6 +1,7 @@
 import type { Transaction } from 'kysely';
 import { continueAttempt } from '../../core/access/admission';
 import type { Attempt, AttemptUpload } from '../../core/records/attempt';
+import { isSameSitting } from '../../core/sitting/merge';
 import {
   CALLER_COLUMNS,
   CALLER_TABLES,
@@ -11,15 +12,17 @@ import {
 } from '../accounts/caller';
 import type { Catalog } from '../content/catalog';
 import type { Context } from '../context';
-import {
-  attemptFromRow,
-  attemptToRow,
-  type AttemptRow,
-} from '../db/attemptRows';
+import { attemptFromRow, type AttemptRow } from '../db/attemptRows';
 import { preparedStatement, type Queries } from '../db/database';
 import { holdKeys } from '../db/rescore';
 import type { Tables } from '../db/tables';
 import { insertAttempt } from './insertAttempt';
+import { copyOf, isUnchanged, swapAttempt, type Copy } from './swapAttempt';
+
+interface Save {
+  sessionId: string;
+  upload: AttemptUpload;
+}
 
 type Found = CallerRow & { attempt_revision: number };
 type FoundWithAttempt = Found & AttemptRow;
@@ -37,52 +40,53 @@ const selectForSave = preparedStatement<
    where sessions.id = $1`,
 );
 
-/** Writes only if none of the user's attempts has changed since they were read. */
-const swapAttempt = preparedStatement<
-  [
-    uid: string,
-    revisionRead: number,
-    attemptId: string,
-    questionIds: string[] | null,
-    state: Attempt['state'],
-    score: number,
-    sheet: Uint8Array,
-  ],
-  { revision: number }
->(
-  'swap attempt',
-  `with raised as (
-     update users set attempt_revision = attempt_revision + 1
-     where uid = $1 and attempt_revision = $2 returning attempt_revision
-   )
-   update attempts
-   set question_ids = $4, state = $5, score = $6, sheet = $7, revision = attempt_revision
-   from raised where uid = $1 and id = $3 returning revision`,
-);
-
-/**
- * A save in mid-sitting is two prepared statements and no transaction. A first
- * save, a scored one and one that lost a race take their turn under locks.
- */
 export async function saveAttempt(
   context: Context,
-  sessionId: string,
-  upload: AttemptUpload,
+  save: Save,
 ): Promise<Attempt> {
-  const { db, catalogs } = context;
-  let saved: Attempt | undefined;
+  const { attempt, row } =
+    (await saveUnread(context, save)) ?? (await readAndSave(context, save));
+  context.lastSaves.keep(save.sessionId, row);
+  return attempt;
+}
+
+/**
+ * The usual save in mid-exam is one statement. The remembered copy may be
+ * stale, so it decides nothing but a write, which the database checks.
+ */
+async function saveUnread(
+  { db, catalogs, lastSaves }: Context,
+  { sessionId, upload }: Save,
+): Promise<Copy | undefined> {
+  const last = lastSaves.get(sessionId, upload.id);
+  if (!last || upload.state !== 'in_progress') return undefined;
+  // Any revision will do: a released paper is fixed, and a running attempt has no score.
+  const { simulations, questions } = await catalogs.atLeast(0);
+  const attempt = attemptFromRow(last, simulations);
+  if (!isSameSitting(attempt, upload)) return undefined;
+  const merged = copyOf(continueAttempt(attempt, upload, questions));
+  return isUnchanged(last, merged)
+    ? undefined
+    : swapAttempt(db, sessionId, last.revision, merged);
+}
+
+/** A first save, a scored one and one that lost a race take their turn under locks. */
+async function readAndSave(
+  { db, catalogs, now }: Context,
+  save: Save,
+): Promise<Copy> {
+  let saved: Copy | undefined;
   while (!saved) {
-    const found = await lookUp(db, sessionId, upload);
+    const found = await lookUp(db, save);
     // Before any transaction: a reload needs a connection of its own.
     const catalog = await catalogs.atLeast(found.content_revision);
-    if (found.state === 'in_progress' && upload.state === 'in_progress') {
-      saved = await mergeIntoStored(db, found, upload, catalog);
+    if (found.state === 'in_progress' && save.upload.state === 'in_progress') {
+      saved = await mergeIntoStored(db, found, save, catalog);
     }
     saved ??= await db.transaction().execute(async trx => {
       await holdKeys(trx);
       await lockUser(trx, found.uid);
-      const current = await lookUp(trx, sessionId, upload);
-      return saveInTurn(trx, current, upload, catalog, context.now());
+      return saveInTurn(trx, save, catalog, now());
     });
   }
   return saved;
@@ -90,10 +94,9 @@ export async function saveAttempt(
 
 async function lookUp(
   db: Queries,
-  sessionId: string,
-  upload: AttemptUpload,
+  { sessionId, upload }: Save,
 ): Promise<Lookup> {
-  const found = await selectForSave(db, sessionId, upload.id);
+  const [found] = await selectForSave(db, sessionId, upload.id);
   if (!found) throw signedOut();
   return found;
 }
@@ -101,46 +104,29 @@ async function lookUp(
 /** Gives nothing if staff have published meanwhile, as the keys at hand may be stale. */
 async function saveInTurn(
   trx: Transaction<Tables>,
-  found: Lookup,
-  upload: AttemptUpload,
+  save: Save,
   catalog: Catalog,
   now: number,
-): Promise<Attempt | undefined> {
+): Promise<Copy | undefined> {
+  const found = await lookUp(trx, save);
   if (found.content_revision > catalog.revision) return undefined;
-  return found.state === null
-    ? insertAttempt(trx, callerFromRow(found), upload, catalog, now)
-    : mergeIntoStored(trx, found, upload, catalog);
+  if (found.state !== null) return mergeIntoStored(trx, found, save, catalog);
+  return copyOf(
+    await insertAttempt(trx, callerFromRow(found), save.upload, catalog, now),
+  );
 }
 
 /** Gives nothing if another write came first. */
 async function mergeIntoStored(
   db: Queries,
   stored: FoundWithAttempt,
-  upload: AttemptUpload,
-  catalog: Catalog,
-): Promise<Attempt | undefined> {
-  const merged = continueAttempt(
-    attemptFromRow(stored, catalog.simulations),
-    upload,
-    catalog.questions,
+  { sessionId, upload }: Save,
+  { simulations, questions }: Catalog,
+): Promise<Copy | undefined> {
+  const merged = copyOf(
+    continueAttempt(attemptFromRow(stored, simulations), upload, questions),
   );
-  const row = attemptToRow(merged);
-  if (
-    Buffer.compare(row.sheet, stored.sheet) === 0 &&
-    row.state === stored.state &&
-    row.question_ids?.join() === stored.question_ids?.join()
-  ) {
-    return merged;
-  }
-  const swapped = await swapAttempt(
-    db,
-    row.uid,
-    stored.attempt_revision,
-    row.id,
-    row.question_ids,
-    row.state,
-    row.score,
-    row.sheet,
-  );
-  return swapped && { ...merged, revision: swapped.revision };
+  return isUnchanged(stored, merged)
+    ? merged
+    : swapAttempt(db, sessionId, stored.attempt_revision, merged);
 }
