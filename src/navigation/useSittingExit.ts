@@ -2,37 +2,58 @@ import {
   CommonActions,
   StackActions,
   type NavigationContainerRef,
+  type NavigationState,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import type { Attempt } from '../../core/records/attempt';
 import { useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
 import { i18n } from '../i18n';
+import type { Account } from '../store/account';
 import { closeModals } from '../store/modals';
 import { clearNotice, showNotice } from '../store/notice';
 import type { SignedInRoutes } from './routes';
 
 type Navigator = NavigationContainerRef<SignedInRoutes>;
+type StackRoute = NavigationState['routes'][number];
 
-function openSittingId(navigator: Navigator): string | undefined {
-  if (!navigator.isReady()) return undefined;
-  const params = navigator
-    .getRootState()
-    ?.routes.find(route => route.name === 'Sitting')?.params;
+function attemptIdOf(route: StackRoute | undefined): string | undefined {
+  const params = route?.params;
   return params && 'attemptId' in params ? String(params.attemptId) : undefined;
 }
 
-/** Leaves only the tabs under the Result, so that Back never re-enters the exam. */
-function resetToTabs(navigator: Navigator, resultId?: string): void {
+const isSitting = (route: StackRoute): boolean => route.name === 'Sitting';
+
+function openSittingId(navigator: Navigator): string | undefined {
+  if (!navigator.isReady()) return undefined;
+  return attemptIdOf(navigator.getRootState()?.routes.find(isSitting));
+}
+
+/**
+ * Back never re-enters a sitting. From an exam's Result it leads to the tabs, and from a
+ * practice's to the screen that offered it, past the Results of the practices before.
+ */
+function replaceSitting(
+  navigator: Navigator,
+  attempts: Account['attempts'],
+  ended: Attempt | undefined,
+): void {
   const state = navigator.getRootState();
-  const tabs = state?.routes[0];
-  if (!tabs) return;
-  const result = {
-    key: `Result-${resultId}`,
-    name: 'Result',
-    params: { attemptId: resultId },
-  };
-  const routes = resultId ? [tabs, result] : [tabs];
+  if (!state) return;
+  const depth =
+    ended?.kind === 'practice' ? state.routes.findIndex(isSitting) : 1;
+  const routes = state.routes
+    .slice(0, depth)
+    .filter(
+      route =>
+        route.name !== 'Result' ||
+        attempts.find(attemptIdOf(route) ?? '')?.kind !== 'practice',
+    );
+  if (ended) {
+    const params = { attemptId: ended.id };
+    routes.push({ key: `Result-${ended.id}`, name: 'Result', params });
+  }
   navigator.dispatch({
     ...CommonActions.reset({ ...state, index: routes.length - 1, routes }),
     target: state.key,
@@ -58,7 +79,7 @@ export function useSittingExit(navigator: Navigator): void {
       // Any other screen waits under the Result, with whatever was typed in it.
       if (ended && !openSittingId(navigator))
         navigator.dispatch(StackActions.push('Result', { attemptId }));
-      else resetToTabs(navigator, ended?.id);
+      else replaceSitting(navigator, attempts, ended);
       // A warning of the minutes left would now be false.
       if (ended) clearNotice();
       else showNotice(i18n.t('sitting.deletedElsewhere'), 'caution');

@@ -134,6 +134,18 @@ test.describe('the sample student', () => {
     await expect(heading(page, 'Revisione')).toBeVisible();
     await expect(button(page, /Pediatria/).first()).toBeVisible();
     await button(page, 'Indietro').click();
+
+    // A set, and another from its Result: one Back returns to the paper's other sets.
+    for (let sets = 0; sets < 2; sets++) {
+      await button(page, /^Esercitati · /)
+        .first()
+        .click();
+      await button(page, 'Esci dall’esercitazione').click();
+      await button(page, 'Termina e vedi il risultato').click();
+      await expect(button(page, /^Esercitati · /)).toHaveCount(1);
+    }
+    await button(page, 'Indietro').click();
+    await expect(button(page, /^Esercitati · /)).toHaveCount(3);
     await button(page, 'Indietro').click();
 
     const offer = button(page, /^Esercitati · \d+ domande/);
