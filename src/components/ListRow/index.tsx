@@ -14,8 +14,14 @@ import { IconDisc } from '../IconDisc';
 import { Tappable } from '../Tappable';
 import { WrapRow } from '../WrapRow';
 
-/** With less room than this for the texts, what trails goes under them. */
-const NARROWEST_TEXTS: number = scaled(110);
+const NARROWEST_TEXTS = 110;
+const LETTER_WIDTH = 8.25;
+
+/** With less room than this, what trails goes under the texts, and no word is broken. */
+function roomFor(title: string): number {
+  const words = title.split(' ').map(word => word.length * LETTER_WIDTH);
+  return scaled(Math.max(NARROWEST_TEXTS, ...words));
+}
 
 interface ListRowProps extends ViewProps {
   title: string;
@@ -48,9 +54,7 @@ export function ListRow({
     <Frame style={[styles.row, style]} {...frameProps}>
       {icon && <IconDisc icon={icon} tone={iconTone} size={44} />}
       <WrapRow style={styles.body}>
-        <View
-          style={[styles.texts, { flexBasis: NARROWEST_TEXTS * fontScale }]}
-        >
+        <View style={[styles.texts, { flexBasis: roomFor(title) * fontScale }]}>
           <AppText variant="bodyStrong" tone={tone}>
             {title}
           </AppText>
