@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { AuthoredQuestion } from '../../core/records/content';
 import { sampleContent } from '../../dev/content';
@@ -14,6 +13,7 @@ import {
   startExam,
   submitExam,
 } from './support/sitting';
+import { violationsOn } from './support/violations';
 
 const { questions, simulations } = sampleContent;
 const freeBank = questions.filter(({ free, published }) => free && published);
@@ -26,8 +26,6 @@ const countField = (page: Page) =>
   page.getByRole('textbox', { name: 'Quante domande' });
 const shown = (page: Page, text: string) =>
   page.getByText(text).filter({ visible: true });
-const violations = async (page: Page) =>
-  (await new AxeBuilder({ page }).disableRules('region').analyze()).violations;
 
 const star = (api: Api, { id }: AuthoredQuestion, day = 1) =>
   api.putFavorite({ questionId: id, addedAt: `2026-10-0${day}T09:00:00.000Z` });
@@ -80,13 +78,13 @@ test('the builder checks its count, remembers its choices and works offline', as
   await countField(page).fill('3');
   await button(page, 'Più domande').click();
   await radio(page, 'Alla fine').click();
-  expect(await violations(page)).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 
   await button(page, /^Materie e argomenti/).click();
   await page.getByRole('checkbox', { name: 'Chirurgia Generale' }).click();
   await page.getByRole('searchbox').fill('ARITMÌE');
   await page.getByRole('checkbox', { name: 'Aritmie' }).click();
-  expect(await violations(page)).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   await button(page, 'Fatto').click();
   const chosen = freeBank.filter(({ topicId }) =>
     /^chirurgia-generale|aritmie$/.test(topicId),
@@ -181,7 +179,7 @@ test('a free candidate practises favorites, and meets no question for the enroll
   await stars(page).nth(0).uncheck();
   await expect(rows).toContainText(newestFirst);
   await expect(button(page, 'Esercitati su queste · 3')).toBeVisible();
-  expect(await violations(page)).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   await button(page, 'Indietro').click();
   await button(page, 'Preferiti').click();
   await expect(rows).toHaveCount(3);
@@ -227,7 +225,7 @@ test('yesterday’s mistakes are two taps from Home, even after a long session t
   await expect(button(page, 'Ripassa · 2, 10 nov 2026')).toBeVisible();
   await button(page, /^Ieri/).click();
   await expect(stars(page).first()).toBeVisible();
-  expect(await violations(page)).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   await button(page, 'Indietro').click();
 
   await page.getByRole('tab', { name: 'Revisione' }).click();

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { blankAttempt } from '../../core/sitting/answerSheet';
 import { sampleContent } from '../../dev/content';
 import { expect, HOUR, test } from './support';
 import { field, tab } from './support/account';
 import { button, ONE_MINUTE, startExam } from './support/sitting';
+import { violationsOn } from './support/violations';
 
 const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name });
 const openProgress = (page: Page) => tab(page, 'Progressi').click();
-const violationsOn = async (page: Page) =>
-  (await new AxeBuilder({ page }).disableRules('region').analyze()).violations;
 
 const PAEDIATRICS = sampleContent.questions.filter(
   ({ subjectId, published }) => subjectId === 'pediatria' && published,
