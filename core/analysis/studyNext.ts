@@ -1,13 +1,13 @@
 import { onFullScale } from '../examFormat';
 import type { QuestionIndex } from '../records/content';
-import { questionCountOf, type Tally } from '../scoring';
+import { questionCountOf } from '../scoring';
 import {
   addTotals,
   breakdownOf,
   emptyTotals,
   type SubjectTally,
 } from './breakdown';
-import type { History } from './history';
+import { simulationsIn, type History } from './history';
 import { levelOf, STRONG_PERCENT, withStanding } from './standing';
 import { subjectRecordsOf, type SubjectRecord } from './subjectRecords';
 import {
@@ -32,7 +32,7 @@ export function paperSharesOf(
   history: History,
   index: QuestionIndex,
 ): PaperShares {
-  const simulations = history.filter(({ kind }) => kind === 'simulation');
+  const simulations = simulationsIn(history);
   const subjects = subjectRecordsOf(simulations, index);
   const total = subjects.reduce(
     (sum, { tally }) => sum + questionCountOf(tally),
