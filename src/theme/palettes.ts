@@ -19,6 +19,8 @@ export interface Palette {
   edge: string;
   divider: string;
   scrim: string;
+  /** Under a strip: it takes the hue of the page, where grey would look muddy. */
+  veil: string;
   /** Medical images are drawn for white paper, so they keep it in the dark. */
   imageGround: string;
 
@@ -60,6 +62,7 @@ const light: Palette = {
   edge: '#767676',
   divider: '#E0E0E0',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  veil: 'rgba(138, 110, 0, 0.14)',
   imageGround: brand.white,
   text: brand.black,
   quiet: '#666666',
@@ -93,6 +96,7 @@ const dark: Palette = {
   edge: '#8A8A8A',
   divider: '#333333',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  veil: 'rgba(255, 255, 255, 0.12)',
   imageGround: brand.white,
   text: brand.white,
   quiet: '#B0B0B0',

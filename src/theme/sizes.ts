@@ -44,3 +44,9 @@ export const readableColumn = {
   maxWidth: 640,
   alignSelf: 'center',
 } as const satisfies ViewStyle;
+
+/** Narrower still, for a few fields and a button. */
+export const formColumn: ViewStyle = {
+  maxWidth: 460,
+  paddingHorizontal: space.lg,
+};

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useRoomForPicture } from '../../hooks/useRoomForPicture';
 import { useRuntime } from '../../hooks/useRuntime';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { space } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { useRoomForPicture } from '../FormPage';
 import { Illustration } from '../Illustration';
 import { Mark } from '../Mark';
 

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IllustrationName } from '../../assets/illustrations';
+import { useRoomForPicture } from '../../hooks/useRoomForPicture';
 import { scaled, space } from '../../theme';
 import { AppText } from '../AppText';
 import { Button, type Action } from '../Button';
@@ -13,7 +14,6 @@ interface EmptyStateProps {
   action?: Action;
   /** Smaller, for use inside a card or a sheet. */
   compact?: boolean;
-  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -22,11 +22,12 @@ export function EmptyState({
   text,
   action,
   compact,
-  children,
 }: EmptyStateProps): ReactElement {
+  const fullWidth = compact ? 160 : undefined;
+  const width = useRoomForPicture() ? fullWidth : 120;
   return (
     <View style={[styles.state, !compact && styles.roomy]}>
-      <Illustration name={illustration} width={compact ? 160 : undefined} />
+      <Illustration name={illustration} width={width} />
       <View style={styles.texts}>
         <AppText
           header
@@ -42,7 +43,6 @@ export function EmptyState({
         )}
       </View>
       {action && <Button style={styles.action} {...action} />}
-      {children}
     </View>
   );
 }

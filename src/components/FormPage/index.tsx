@@ -1,19 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IllustrationName } from '../../assets/illustrations';
-import { space } from '../../theme';
+import { useRoomForPicture } from '../../hooks/useRoomForPicture';
+import { formColumn, space } from '../../theme';
 import { AppText } from '../AppText';
 import { Illustration } from '../Illustration';
 import { Page } from '../Page';
 import { TopBar } from '../TopBar';
-
-const MIN_HEIGHT_FOR_PICTURE = 700;
-
-/** On a short phone the picture gives way, so that the form's button is in view. */
-export function useRoomForPicture(): boolean {
-  return useWindowDimensions().height >= MIN_HEIGHT_FOR_PICTURE;
-}
 
 interface FormPageProps {
   illustration: IllustrationName;
@@ -37,7 +31,7 @@ export function FormPage({
   return (
     <Page
       topBar={<TopBar title={title} onBack={navigation.goBack} />}
-      contentStyle={styles.content}
+      contentStyle={formColumn}
     >
       {hasPicture && <Illustration onBand name={illustration} width={190} />}
       <View style={styles.lead}>
@@ -54,6 +48,5 @@ export function FormPage({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg },
   lead: { gap: space.xs, marginBottom: space.sm },
 });

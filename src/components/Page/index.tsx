@@ -11,6 +11,8 @@ import { PageBannerContext } from './PageBannerContext';
 import { PageScroll, type ScrollOptions } from './PageScroll';
 
 const GRADIENT_STOPS = [0, 0.3, 1] as const;
+/** White by the time it meets a tab's footer, which then shows no edge. */
+const SHORT_GRADIENT_STOPS = [0, 0.3, 0.75] as const;
 
 interface PageProps extends ScrollOptions {
   topBar?: ReactNode;
@@ -54,7 +56,7 @@ export function Page({
       {!plain && (
         <LinearGradient
           colors={palette.pageGradient}
-          locations={GRADIENT_STOPS}
+          locations={isTab && footer ? SHORT_GRADIENT_STOPS : GRADIENT_STOPS}
           style={StyleSheet.absoluteFill}
         />
       )}

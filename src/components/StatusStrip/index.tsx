@@ -24,13 +24,12 @@ interface StatusStripProps {
 export function StatusStrip({
   icon,
   text,
-  tone = 'card',
+  tone = 'neutral',
   action,
 }: StatusStripProps): ReactElement {
   const tint = tints[tone];
   const palette = usePalette();
-  const backgroundColor = palette[tint.ground];
-  const borderColor = tone === 'card' ? palette.divider : backgroundColor;
+  const backgroundColor = palette[tone === 'neutral' ? 'veil' : tint.ground];
   // The strip does not scroll away, so it must leave room for the page.
   const lettering = {
     variant: 'captionStrong',
@@ -43,7 +42,7 @@ export function StatusStrip({
       aria-live="polite"
       // Or a phone would mount the text beside the live region, not in it.
       collapsable={false}
-      style={[styles.strip, { backgroundColor, borderColor }]}
+      style={[styles.strip, { backgroundColor }]}
     >
       <Icon icon={icon} size={16} tone={tint.tone} />
       <AppText {...lettering} style={styles.text}>
@@ -67,7 +66,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginVertical: space.xs,
     paddingHorizontal: space.gap,
-    borderWidth: 1,
     borderRadius: radius.control,
   },
   text: { flex: 1, paddingVertical: space.sm },

@@ -13,7 +13,7 @@ import { useCredentialsForm } from '../../hooks/useCredentialsForm';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSubmission } from '../../hooks/useSubmission';
 import type { SignedOutScreenProps } from '../../navigation/routes';
-import { space } from '../../theme';
+import { formColumn, space } from '../../theme';
 
 export function SignInScreen({
   navigation,
@@ -27,7 +27,7 @@ export function SignInScreen({
   );
 
   return (
-    <Page contentStyle={styles.content}>
+    <Page contentStyle={formColumn}>
       <Welcome />
       {expired && <InlineMessage tone="caution" text={t('expired')} />}
       <CredentialFields form={form} onSubmit={submit} />
@@ -49,6 +49,5 @@ export function SignInScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg },
   forgotten: { alignSelf: 'flex-end', marginVertical: -space.sm },
 });

@@ -11,6 +11,7 @@ import { ScopeCard } from '../../components/Practice/ScopeCard';
 import { SourceTiles } from '../../components/Practice/SourceTiles';
 import { StartBar } from '../../components/Practice/StartBar';
 import { NotReady } from '../../components/NotReady';
+import { SkeletonCard } from '../../components/Skeleton';
 import { allLoaded } from '../../hooks/queries/loadState';
 import { useSubjects } from '../../hooks/queries/useSubjects';
 import { usePracticeChoices } from '../../hooks/usePracticeChoices';
@@ -74,7 +75,12 @@ export function PracticeBuilderScreen(): ReactElement {
           <FeedbackCard value={feedback} onChange={setFeedback} />
         </>
       ) : (
-        <NotReady {...state} />
+        <NotReady {...state}>
+          <SkeletonCard height={14} />
+          <SkeletonCard height={56} />
+          <SkeletonCard height={14} />
+          <SkeletonCard height={44} />
+        </NotReady>
       )}
     </Page>
   );

@@ -53,7 +53,9 @@ export async function goals({
 }: Guide) {
   await phone.open();
   await see('home', 'home.lastScore');
-  await tap('home.lastScore');
+  await openTab('profile');
+  await see('profile-enrolled', 'profile.enrolled.title');
+  await tap('goals.title');
   await see('goals', 'goals.add');
   await tap('goals.average');
   await see('goal-editor', 'goals.editor.edit');
@@ -68,7 +70,4 @@ export async function goals({
   await tap('goals.average');
   await tap('goals.editor.save');
   await see('notice', 'goals.editor.saved');
-  await back();
-  await openTab('profile');
-  await see('profile-enrolled', 'profile.enrolled.title');
 }

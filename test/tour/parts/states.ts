@@ -52,7 +52,7 @@ export async function outage({ phone, control, openTab, see, tap }: Guide) {
   await phone.context.route('**', async (route: Route) => {
     if (route.request().resourceType() !== 'xhr') return route.fallback();
     await failing;
-    await route.fulfill({ status: 503 });
+    await route.fulfill({ status: 500 });
   });
   await phone.open();
   for (const tab of TABS) {

@@ -41,6 +41,7 @@ export async function progress({
 
 export async function questions({
   phone,
+  t,
   control,
   openTab,
   see,
@@ -53,7 +54,7 @@ export async function questions({
   await phone.open();
   const aQuestion = control('button', / · .+\?/);
   await tap('home.shortcuts.mistakes');
-  await see('mistakes', 'practice.mistakes.yesterday');
+  await see('mistakes', t('review.practise_other', { count: '' }));
   await back();
   await tap('home.shortcuts.favorites');
   await see('favorites', aQuestion);
