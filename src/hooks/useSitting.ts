@@ -23,16 +23,16 @@ export function useSitting<View>(
   attemptId: string,
   viewOf: (attempt: Attempt) => View,
 ): View | undefined {
+  const lastSeen = useRef<View>(undefined);
   const view = useStoreOnShow(
     useAccount().attempts.store,
     useShallow(({ running }) => {
       const attempt = running.find(({ id }) => id === attemptId);
-      return attempt && viewOf(attempt);
+      return attempt ? viewOf(attempt) : lastSeen.current;
     }),
   );
-  const lastSeen = useRef(view);
   useEffect(() => {
-    lastSeen.current = view ?? lastSeen.current;
+    lastSeen.current = view;
   }, [view]);
-  return view ?? lastSeen.current;
+  return view;
 }

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
@@ -11,7 +11,7 @@ import { space } from '../../theme';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
-import { SubmitSheet } from './SubmitSheet';
+import { SubmitButton } from './SubmitButton';
 
 /** From this text size two worded buttons would stack, and crowd out the question. */
 const CROWDED_FONT_SCALE = 1.25;
@@ -29,7 +29,6 @@ export function QuestionPager({
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const { sittings } = useAccount();
   const { fontScale } = useWindowDimensions();
-  const [finishing, setFinishing] = useState(false);
   const { id } = attempt;
   const position = useSitting(id, sitting => sitting.position) ?? 0;
 
@@ -54,19 +53,7 @@ export function QuestionPager({
         onPress={onSummary}
       />
     ) : (
-      <>
-        <Button
-          label={t('practice.submit')}
-          variant="accent"
-          icon={Check}
-          onPress={() => setFinishing(true)}
-        />
-        <SubmitSheet
-          attempt={attempt}
-          visible={finishing}
-          onClose={() => setFinishing(false)}
-        />
-      </>
+      <SubmitButton attempt={attempt} variant="accent" icon={Check} />
     );
 
   return fontScale < CROWDED_FONT_SCALE ? (

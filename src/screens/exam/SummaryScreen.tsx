@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { nextPosition, sheetCounts } from '../../../core/sitting/overview';
@@ -11,7 +11,7 @@ import { SheetGrid } from '../../components/Exam/SheetGrid';
 import { SheetLegend } from '../../components/Exam/SheetLegend';
 import { SittingPage } from '../../components/Exam/SittingPage';
 import { SittingTimer } from '../../components/Exam/SittingTimer';
-import { SubmitSheet } from '../../components/Exam/SubmitSheet';
+import { SubmitButton } from '../../components/Exam/SubmitButton';
 import { TopBar } from '../../components/TopBar';
 import { WrapRow } from '../../components/WrapRow';
 import { useAccount } from '../../hooks/useAccount';
@@ -36,7 +36,6 @@ export function SummaryScreen({
     position: sitting.position,
     blank: sheetCounts(sitting).blank,
   }));
-  const [confirming, setConfirming] = useState(false);
   useAttention({ attemptId, onQuestion: false });
 
   // Unlike going back, a second tap on this cannot go on to leave the sitting.
@@ -54,61 +53,51 @@ export function SummaryScreen({
 
   if (!attempt) return null;
   return (
-    <>
-      <SittingPage
-        topBar={
-          <TopBar
-            variant="band"
-            title={t('summary.title')}
-            onBack={carryOn}
-            actions={
-              <View style={styles.timer}>
-                <SittingTimer compact attempt={attempt} />
-              </View>
-            }
-          />
-        }
-        footer={
-          <ButtonRow>
-            <Button label={t('carryOn')} variant="outline" onPress={carryOn} />
-            <Button
-              label={t(`${attempt.kind}.submit`)}
-              onPress={() => setConfirming(true)}
-            />
-          </ButtonRow>
-        }
-      >
-        <View style={styles.overview}>
-          <SheetLegend attemptId={attemptId} />
-          <AppText variant="caption" tone="quiet">
-            {t('summary.place', { number: attempt.position + 1 })}{' '}
-            {attempt.kind === 'simulation' && attempt.blank > 0 && (
-              <PaceHint attempt={attempt} blank={attempt.blank} />
-            )}
-          </AppText>
-        </View>
-        <WrapRow>
-          {JUMPS.map(wanted => {
-            const position = nextPosition(attempt, wanted);
-            return (
-              position !== undefined && (
-                <Chip
-                  key={wanted}
-                  label={t(`summary.jump.${wanted}`)}
-                  onPress={() => open(position)}
-                />
-              )
-            );
-          })}
-        </WrapRow>
-        <SheetGrid attempt={attempt} onOpen={open} />
-      </SittingPage>
-      <SubmitSheet
-        attempt={attempt}
-        visible={confirming}
-        onClose={() => setConfirming(false)}
-      />
-    </>
+    <SittingPage
+      topBar={
+        <TopBar
+          variant="band"
+          title={t('summary.title')}
+          onBack={carryOn}
+          actions={
+            <View style={styles.timer}>
+              <SittingTimer compact attempt={attempt} />
+            </View>
+          }
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button label={t('carryOn')} variant="outline" onPress={carryOn} />
+          <SubmitButton attempt={attempt} />
+        </ButtonRow>
+      }
+    >
+      <View style={styles.overview}>
+        <SheetLegend attemptId={attemptId} />
+        <AppText variant="caption" tone="quiet">
+          {t('summary.place', { number: attempt.position + 1 })}{' '}
+          {attempt.kind === 'simulation' && attempt.blank > 0 && (
+            <PaceHint attempt={attempt} blank={attempt.blank} />
+          )}
+        </AppText>
+      </View>
+      <WrapRow>
+        {JUMPS.map(wanted => {
+          const position = nextPosition(attempt, wanted);
+          return (
+            position !== undefined && (
+              <Chip
+                key={wanted}
+                label={t(`summary.jump.${wanted}`)}
+                onPress={() => open(position)}
+              />
+            )
+          );
+        })}
+      </WrapRow>
+      <SheetGrid attempt={attempt} onOpen={open} />
+    </SittingPage>
   );
 }
 
