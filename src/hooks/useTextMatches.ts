@@ -8,6 +8,8 @@ import { useRuntime } from './useRuntime';
 
 /** Once this many show, the rest can wait for the end of the scan. */
 const SCREENFUL = 20;
+/** Fewer wait this long for more: a list cut short would drop its rows, and build them again. */
+const PATIENCE_MS = 60;
 const NO_TERMS: Terms = [];
 
 export interface TextMatches {
@@ -47,6 +49,7 @@ export function useTextMatches(query: TextQuery): TextMatches {
         : query.ids;
     // The same words again: a list cut short for a moment would lose its place.
     let shown = narrower && narrows(last.query.terms, terms) ? SCREENFUL : 0;
+    const patientUntil = clock.now() + PATIENCE_MS;
 
     // With no terms the scan only reads and folds, ahead of the first letter.
     return scanTexts(
@@ -58,6 +61,8 @@ export function useTextMatches(query: TextQuery): TextMatches {
           if (done) lastWhole.current = { query, ids: found, done, library };
           if (terms.length === 0) return setFinding(undefined);
           if (!done && (shown >= SCREENFUL || shown === found.length)) return;
+          if (!done && found.length < SCREENFUL && clock.now() < patientUntil)
+            return;
           shown = found.length;
           setFinding({ query, ids: [...found], done });
         },

@@ -9,6 +9,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { space } from '../../theme';
 import { useContentPadding } from '../Page/contentPadding';
 
+/** How far past the screen rows are drawn: the library's figure for phones. */
+const DRAW_DISTANCE = 250;
+
 interface PageListProps<Item> extends Omit<
   FlashListProps<Item>,
   'contentContainerStyle'
@@ -21,6 +24,7 @@ export function PageList<Item>(listProps: PageListProps<Item>): ReactElement {
   return (
     <FlashList
       renderScrollComponent={KeyboardAwareScrollView}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       // Or a row added at the top would arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
   memo,
+  useCallback,
   useEffect,
   useMemo,
   useRef,
@@ -47,15 +48,19 @@ export function SearchResults({
     () => void texts.loadFromDevice(shown).catch(() => {}),
     [texts, shown],
   );
+  const drawRow = useCallback(
+    ({ item }: { item: string }) => (
+      <FoundRow questionId={item} stat={stats.get(item)} terms={terms} />
+    ),
+    [stats, terms],
+  );
 
   return (
     <PageList
       ref={list}
       data={shown}
       keyExtractor={id => id}
-      renderItem={({ item }) => (
-        <FoundRow questionId={item} stat={stats.get(item)} terms={terms} />
-      )}
+      renderItem={drawRow}
       keyboardDismissMode="on-drag"
       onEndReached={() =>
         setScrolled({ words, rows: shown.length + ROWS_PER_PAGE })

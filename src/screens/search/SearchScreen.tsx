@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Controller,
   useForm,
@@ -78,11 +78,7 @@ function Findings({
   onSitFirst,
 }: FindingsProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'search' });
-  // Deferred, so that a letter shows in the field before the list follows it.
-  const filter: SearchFilter = {
-    ...NO_FILTER,
-    ...useDeferredValue(useWatch({ control })),
-  };
+  const filter: SearchFilter = { ...NO_FILTER, ...useWatch({ control }) };
   const { status, refresh, searching, nothingToSearch, ...found } =
     useQuestionSearch(filter);
   const clear = (): void => reset(NO_FILTER);
