@@ -9,7 +9,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from '../components/FloatingTabBar';
 import { SimulationsScreen } from '../screens/home/SimulationsScreen';
@@ -25,7 +25,8 @@ const drawTabBar = (props: BottomTabBarProps): ReactElement => (
   <FloatingTabBar {...props} />
 );
 
-function tab(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
+function tab(title: string, icon: LucideIcon): BottomTabNavigationOptions {
+  const Glyph = memo(icon);
   return {
     title,
     tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,

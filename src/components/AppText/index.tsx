@@ -3,6 +3,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 import {
   fonts,
   maxFontScaleOf,
+  paletteStyles,
   textStyles,
   usePalette,
   type TextVariant,
@@ -26,7 +27,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const palette = usePalette();
+  const tones = useTones();
   return (
     <Text
       role={header ? 'heading' : undefined}
@@ -35,7 +36,8 @@ export function AppText({
       maxFontSizeMultiplier={maxFontScaleOf(variant)}
       style={[
         textStyles[variant],
-        { color: palette[tone], textAlign: align },
+        tones[tone],
+        align && { textAlign: align },
         style,
       ]}
       {...textProps}
@@ -60,3 +62,15 @@ export function Emphasis({
     </Text>
   );
 }
+
+const useTones = paletteStyles<Record<Tone, TextStyle>>(palette => ({
+  text: { color: palette.text },
+  quiet: { color: palette.quiet },
+  onMain: { color: palette.onMain },
+  onAccent: { color: palette.onAccent },
+  onAccentSoft: { color: palette.onAccentSoft },
+  accentText: { color: palette.accentText },
+  correct: { color: palette.correct },
+  wrong: { color: palette.wrong },
+  caution: { color: palette.caution },
+}));
