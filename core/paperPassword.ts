@@ -1,13 +1,8 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import { sha256Hex } from './sha256Hex';
 
 const FAILURES_BEFORE_WAIT = 5;
 const WAIT_SEC = 60;
-
-export function sha256Hex(text: string): string {
-  return bytesToHex(sha256(utf8ToBytes(text)));
-}
 
 export function hashPaperPassword(
   simulationId: string,

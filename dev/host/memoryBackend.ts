@@ -1,11 +1,11 @@
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
-import { sha256Hex } from '../../core/paperPassword';
 import {
   authoredQuestionSchema,
   authoredSimulationSchema,
   subjectSchema,
 } from '../../core/records/content';
+import { sha256Hex } from '../../core/sha256Hex';
 import { codeMail } from '../../server/mail/codeMail';
 import { Findings } from '../../server/staff/findings';
 import { checkRecords } from '../../server/staff/publishing/checkRecords';

@@ -1,4 +1,4 @@
-import { sha256Hex } from '../../core/paperPassword';
+import { sha256Hex } from '../../core/sha256Hex';
 
 /** A number from 0 up to 1 that is always the same for the same words. */
 export function chance(...words: (string | number)[]): number {

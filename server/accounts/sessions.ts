@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { sha256Hex } from '../../core/paperPassword';
+import { sha256Hex } from '../../core/sha256Hex';
 import type { Context } from '../context';
 import { preparedStatement, type Queries } from '../db/database';
 import { signedOut } from './caller';

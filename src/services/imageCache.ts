@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { sha256Hex } from '../../core/paperPassword';
+import { sha256Hex } from '../../core/sha256Hex';
 import type { FileFolder, StoredFile } from './deviceServices';
 
 export const IMAGE_CACHE_BYTES = 150 * 1024 * 1024;

@@ -1,8 +1,8 @@
 import { win32 } from 'node:path';
 import { foldText } from '../../../core/foldText';
-import { sha256Hex } from '../../../core/paperPassword';
 import { contentIdSchema } from '../../../core/records/fields';
 import type { AuthoredQuestion } from '../../../core/records/content';
+import { sha256Hex } from '../../../core/sha256Hex';
 import { positionsIn } from '../publishing/options';
 import type { StoredContent } from '../publishing/storedContent';
 import type { Wording } from './shuffle';

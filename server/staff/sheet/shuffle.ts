@@ -1,8 +1,8 @@
-import { sha256Hex } from '../../../core/paperPassword';
 import {
   OPTION_LETTERS,
   type AuthoredQuestion,
 } from '../../../core/records/content';
+import { sha256Hex } from '../../../core/sha256Hex';
 import { positionsIn } from '../publishing/options';
 
 export type Wording = Pick<AuthoredQuestion, 'stem' | 'options' | 'commentary'>;

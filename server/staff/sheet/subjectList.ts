@@ -1,10 +1,10 @@
 import { foldText } from '../../../core/foldText';
-import { sha256Hex } from '../../../core/paperPassword';
 import type {
   AuthoredQuestion,
   Subject,
   Topic,
 } from '../../../core/records/content';
+import { sha256Hex } from '../../../core/sha256Hex';
 import type { Entry } from '../publishing/draft';
 import type { QuestionRow } from './questionRows';
 
