@@ -1,6 +1,10 @@
 import { isEntitled, isInBank } from '../entitlement';
 import type { Attempt } from '../records/attempt';
-import type { AuthoredSimulation, IndexEntry } from '../records/content';
+import {
+  indexEntryOf,
+  type AuthoredSimulation,
+  type IndexEntry,
+} from '../records/content';
 import type { Removal } from '../records/fields';
 import { isEnrolledThrough, type Standing } from './standing';
 
@@ -96,10 +100,4 @@ export function indexChanges(
     }
   }
   return changes;
-}
-
-function indexEntryOf(question: IndexEntry): IndexEntry {
-  const { id, subjectId, topicId, correctIndex, free, published, revision } =
-    question;
-  return { id, subjectId, topicId, correctIndex, free, published, revision };
 }

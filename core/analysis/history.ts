@@ -18,11 +18,13 @@ export function historyOf(attempts: Iterable<Attempt>): History {
   });
 }
 
+export function simulationsIn(history: History): History {
+  return history.filter(({ kind }) => kind === 'simulation');
+}
+
 /** Over the last five simulations, on the scale of 140. Null before the first. */
 export function currentAverage(history: History): number | null {
-  const recent = history
-    .filter(attempt => attempt.kind === 'simulation')
-    .slice(-SIMULATIONS_IN_AVERAGE);
+  const recent = simulationsIn(history).slice(-SIMULATIONS_IN_AVERAGE);
   if (recent.length === 0) return null;
   return onFullScale(
     recent.reduce((sum, attempt) => sum + attempt.score, 0),

@@ -2,7 +2,7 @@ import { onFullScale } from '../examFormat';
 import { inBatches } from '../inBatches';
 import type { Attempt, FinishedAttempt } from '../records/attempt';
 import { accuracyPercent, type Tally } from '../scoring';
-import type { History } from './history';
+import { simulationsIn, type History } from './history';
 import type { SubjectRecord } from './subjectRecords';
 
 export interface SeriesPoint {
@@ -41,7 +41,7 @@ export function changeFromPrevious(
   attempt: Attempt,
   history: History,
 ): ScoreChange | null {
-  const simulations = history.filter(({ kind }) => kind === 'simulation');
+  const simulations = simulationsIn(history);
   const previous =
     simulations[simulations.findIndex(({ id }) => id === attempt.id) - 1];
   return previous

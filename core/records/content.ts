@@ -60,6 +60,13 @@ export const indexEntrySchema = questionSchema.pick({
 export type IndexEntry = z.infer<typeof indexEntrySchema>;
 export type QuestionIndex = ReadonlyMap<string, IndexEntry>;
 
+/** Leaves behind whatever else a fuller record holds, such as a question's text. */
+export function indexEntryOf(question: IndexEntry): IndexEntry {
+  const { id, subjectId, topicId, correctIndex, free, published, revision } =
+    question;
+  return { id, subjectId, topicId, correctIndex, free, published, revision };
+}
+
 /** A simulation as staff publish it. It never leaves the server in this form. */
 export const authoredSimulationSchema = z.object({
   id: contentIdSchema,

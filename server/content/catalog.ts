@@ -2,6 +2,7 @@ import type { CatalogEntry } from '../../core/access/questions';
 import type { AuthoredSimulation, Subject } from '../../core/records/content';
 import { exposureFromRow, simulationFromRow } from '../db/contentRows';
 import type { Queries } from '../db/database';
+import { loadSubjects } from '../db/subjects';
 import type { PackedJson } from '../http/json';
 import { SharedLoads } from './sharedLoads';
 
@@ -62,25 +63,6 @@ async function loadCatalog(
     ),
     bodies: new SharedLoads(MAX_PACKED_BODIES),
   };
-}
-
-async function loadSubjects(db: Queries): Promise<Subject[]> {
-  const subjects = await db
-    .selectFrom('subjects')
-    .select(['id', 'name'])
-    .orderBy('position')
-    .execute();
-  const topics = await db
-    .selectFrom('topics')
-    .selectAll()
-    .orderBy('position')
-    .execute();
-  return subjects.map(subject => ({
-    ...subject,
-    topics: topics
-      .filter(topic => topic.subject_id === subject.id)
-      .map(({ id, name }) => ({ id, name })),
-  }));
 }
 
 async function loadEntries(

@@ -1,4 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { inBatches } from '../../core/inBatches';
 import type { Attempt } from '../../core/records/attempt';
 import { changesOf } from '../../core/sitting/answerLog';
 import { ATTEMPT_COLUMNS, attemptFromRow } from './attemptRows';
@@ -22,8 +23,7 @@ async function* scanAttempts(
     .execute();
   const papers = new Map(simulations.map(paper => [paper.id, paper]));
 
-  for (let start = 0; start < found.length; start += BATCH_SIZE) {
-    const batch = found.slice(start, start + BATCH_SIZE);
+  for (const batch of inBatches(found, BATCH_SIZE)) {
     const rows = await db
       .selectFrom('attempts')
       .select(ATTEMPT_COLUMNS)

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
+  indexEntryOf,
   indexEntrySchema,
   type IndexEntry,
   type QuestionIndex,
@@ -82,26 +83,7 @@ export function createQuestionIndex(shelf: Shelf): QuestionIndexStore {
 
   function save(news: IndexEntry[]): void {
     const entries = new Map(store.getState().entries);
-    // Picked field by field, because a whole question may be handed in.
-    for (const {
-      id,
-      subjectId,
-      topicId,
-      correctIndex,
-      free,
-      published,
-      revision,
-    } of news) {
-      entries.set(id, {
-        id,
-        subjectId,
-        topicId,
-        correctIndex,
-        free,
-        published,
-        revision,
-      });
-    }
+    for (const entry of news) entries.set(entry.id, indexEntryOf(entry));
     for (const page of new Set(news.map(entry => place(entry.id)))) {
       shelf.write(
         'index',

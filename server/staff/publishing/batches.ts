@@ -1,16 +1,17 @@
+import { inBatches } from '../../../core/inBatches';
 import { figure } from '../wording';
 
 /** Hears what long work is doing. */
 export type Progress = (status: string) => void;
 
-export function* inBatches<Item>(
+export function* inReportedBatches<Item>(
   items: readonly Item[],
   size: number,
   task: string,
   progress: Progress | undefined,
 ): Generator<Item[]> {
-  for (let done = 0; done < items.length; done += size) {
-    progress?.(`${task}: ${figure(done)} of ${figure(items.length)}`);
-    yield items.slice(done, done + size);
+  for (const [turn, batch] of inBatches(items, size).entries()) {
+    progress?.(`${task}: ${figure(turn * size)} of ${figure(items.length)}`);
+    yield batch;
   }
 }

@@ -3,7 +3,7 @@ import { exposureAfter } from '../../../core/access/questions';
 import type { AuthoredQuestion } from '../../../core/records/content';
 import { questionToRow, simulationToRow } from '../../db/contentRows';
 import type { Tables } from '../../db/tables';
-import { inBatches } from './batches';
+import { inReportedBatches } from './batches';
 import type { Change, Changes } from './changes';
 import type { Publication } from './publication';
 
@@ -22,7 +22,7 @@ async function upsert(
       sql.ref(`excluded.${column}`),
     ]),
   );
-  for (const batch of inBatches(
+  for (const batch of inReportedBatches(
     rows,
     ROWS_AT_ONCE,
     `Saving ${table}`,

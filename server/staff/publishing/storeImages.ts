@@ -4,7 +4,7 @@ import type { AuthoredQuestion } from '../../../core/records/content';
 import type { Queries } from '../../db/database';
 import { StaffError } from '../findings';
 import { quoted } from '../wording';
-import { inBatches } from './batches';
+import { inReportedBatches } from './batches';
 import type { Checked } from './checkRecords';
 import { PHONE_IMAGE_TYPE, phoneImage } from './phoneImage';
 import type { Publication } from './publication';
@@ -58,7 +58,7 @@ export async function storeImages(
   }
 
   const images = [...new Set(uses.map(use => use.image))];
-  for (const batch of inBatches(
+  for (const batch of inReportedBatches(
     images,
     IMAGES_AT_ONCE,
     'Preparing images',

@@ -10,6 +10,7 @@ import {
   simulationFromRow,
 } from '../../db/contentRows';
 import type { Queries } from '../../db/database';
+import { loadSubjects } from '../../db/subjects';
 
 export interface StoredQuestion {
   record: AuthoredQuestion;
@@ -29,8 +30,7 @@ export interface StoredContent {
 }
 
 export async function loadStoredContent(db: Queries): Promise<StoredContent> {
-  const subjects = await db.selectFrom('subjects').selectAll().execute();
-  const topics = await db.selectFrom('topics').selectAll().execute();
+  const subjects = await loadSubjects(db);
   const questions = await db.selectFrom('questions').selectAll().execute();
   const simulations = await db.selectFrom('simulations').selectAll().execute();
   const unlocks = await db
@@ -39,14 +39,8 @@ export async function loadStoredContent(db: Queries): Promise<StoredContent> {
     .distinct()
     .execute();
 
-  const subjectsById = new Map<string, Subject>(
-    subjects.map(({ id, name }) => [id, { id, name, topics: [] }]),
-  );
-  for (const { subject_id, id, name } of topics) {
-    subjectsById.get(subject_id)?.topics.push({ id, name });
-  }
   return {
-    subjects: subjectsById,
+    subjects: new Map(subjects.map(subject => [subject.id, subject])),
     questions: new Map(
       questions.map(row => {
         const { revision, ...record } = questionFromRow(row);

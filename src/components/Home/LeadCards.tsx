@@ -1,5 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { currentAverage, type History } from '../../../core/analysis/history';
+import {
+  currentAverage,
+  simulationsIn,
+  type History,
+} from '../../../core/analysis/history';
 import { nextGoal } from '../../../core/goals';
 import type { Goal } from '../../../core/records/goal';
 import { Card } from '../Card';
@@ -21,7 +25,7 @@ export function LeadCards({
   examRunning,
 }: LeadCardsProps): ReactElement {
   const average = useMemo(() => currentAverage(history), [history]);
-  const last = history.filter(({ kind }) => kind === 'simulation').at(-1);
+  const last = simulationsIn(history).at(-1);
   const goal = nextGoal(goals, average);
   if (last && !goal) return <AverageCard average={average} last={last} />;
   return (

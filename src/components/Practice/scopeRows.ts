@@ -1,5 +1,6 @@
 import { foldText } from '../../../core/foldText';
 import type { Subject, Topic } from '../../../core/records/content';
+import { termsOf } from '../../../core/search/matching';
 
 /** A subject's own row has no topic. */
 export interface ScopeRow {
@@ -27,7 +28,7 @@ export function scopeRowFinder(subjects: readonly Subject[]): RowFinder {
     })),
   }));
   return (query, openIds) => {
-    const words = foldText(query).split(/\s+/).filter(Boolean);
+    const words = termsOf(query);
     const isFound = ({ name }: { name: string }): boolean =>
       words.every(word => name.includes(word));
     return groups.flatMap((group): ScopeRow[] => {

@@ -6,24 +6,22 @@ import { lowestTargetFirst, nextGoal } from '../../../core/goals';
 import { Button } from '../../components/Button';
 import { Card, HeroCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { AverageNote, GoalGap } from '../../components/GoalGap';
+import { NotReady } from '../../components/NotReady';
 import { Page } from '../../components/Page';
 import { PageList } from '../../components/PageList';
-import { Skeleton, SkeletonCard } from '../../components/Skeleton';
+import { SkeletonCard } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
 import { allLoaded } from '../../hooks/queries/loadState';
 import { useHistory } from '../../hooks/queries/useAttempts';
 import { useGoals } from '../../hooks/queries/useGoals';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useIsOnline } from '../../hooks/useRuntime';
 import type { SignedInScreenProps } from '../../navigation/routes';
 
 export function GoalsScreen({
   navigation,
 }: SignedInScreenProps<'Goals'>): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'goals' });
-  const online = useIsOnline();
   const { goals, ...goalsState } = useGoals();
   const { history, ...historyState } = useHistory();
   const { status, refresh } = allLoaded(goalsState, historyState);
@@ -37,14 +35,11 @@ export function GoalsScreen({
   if (status !== 'ready' || goals.length === 0) {
     return (
       <Page topBar={topBar} {...pull}>
-        {status === 'loading' && (
-          <Skeleton>
+        {status !== 'ready' && (
+          <NotReady status={status} refresh={refresh}>
             <SkeletonCard />
             <SkeletonCard />
-          </Skeleton>
-        )}
-        {status === 'failed' && (
-          <ErrorState offline={!online} onRetry={refresh} />
+          </NotReady>
         )}
         {status === 'ready' && (
           <EmptyState
