@@ -16,7 +16,7 @@ export const emailSchema = z
   .toLowerCase()
   .max(254)
   .check(z.email());
-export const passwordSchema = z
+const passwordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH)
   .max(MAX_PASSWORD_LENGTH);

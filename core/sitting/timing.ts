@@ -18,10 +18,6 @@ export function durationMsOf({
   return durationMin === null ? Infinity : durationMin * 60_000;
 }
 
-export function deadlineOf(attempt: Timed): number {
-  return Date.parse(attempt.startedAt) + durationMsOf(attempt);
-}
-
 /** Adds the time since the last reading; a clock set back adds none. */
 export function advanceReading(last: ClockReading, now: number): ClockReading {
   return { at: now, elapsedMs: last.elapsedMs + Math.max(0, now - last.at) };

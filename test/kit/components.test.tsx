@@ -78,11 +78,11 @@ test('a confirmation ignores a second tap as it slides away', async () => {
   expect(props.onConfirm).toHaveBeenCalledTimes(1);
 });
 
-test('a choice is found by its keywords, whatever the case and accents', () => {
+test('a choice is found by its detail, whatever the case and accents', () => {
   const handlers = { onChange: jest.fn(), onClose: jest.fn() };
   const options = [
     { value: 'ped', label: 'Pediatria' },
-    { value: 'end', label: 'Endocrinologia', keywords: ['obesità'] },
+    { value: 'end', label: 'Endocrinologia', detail: 'obesità' },
   ];
   render(
     <ChoiceSheet

@@ -1,3 +1,3 @@
 export { MemoryBackend } from './MemoryBackend';
-export { Network, type Call, type Fault } from './Network';
+export { Network } from './Network';
 export type { Content } from './publishing';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { foldText } from '../../../core/foldText';
+import { termsOf } from '../../../core/search/matching';
 import { SearchableList } from '../SearchableList';
 import type { Choice } from './choice';
 
@@ -15,9 +16,9 @@ export function SearchableChoices<Value>({
 }: SearchableChoicesProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const words = foldText(query).split(/\s+/);
-  const matches = options.filter(({ label, detail, keywords = [] }) => {
-    const text = foldText([label, detail, ...keywords].join(' '));
+  const words = termsOf(query);
+  const matches = options.filter(({ label, detail }) => {
+    const text = foldText([label, detail].join(' '));
     return words.every(word => text.includes(word));
   });
   return (

@@ -3,6 +3,4 @@ export interface Choice<Value> {
   label: string;
   detail?: string;
   figure?: string | number;
-  /** Other words that a search finds it by. */
-  keywords?: readonly string[];
 }

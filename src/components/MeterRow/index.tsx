@@ -1,10 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 import { FigureLine } from '../FigureLine';
-import { Icon } from '../Icon';
 import { Meter } from '../Meter';
 import { Tappable } from '../Tappable';
 
@@ -15,7 +13,6 @@ interface MeterRowProps {
   /** From 0 to 1. */
   value: number;
   tone: 'correct' | 'wrong' | 'caution' | 'quiet';
-  figureIcon?: LucideIcon;
   caption?: string;
   onPress?: () => void;
   'aria-label'?: string;
@@ -27,7 +24,6 @@ export function MeterRow({
   figure,
   value,
   tone,
-  figureIcon,
   caption,
   style,
   ...frameProps
@@ -42,7 +38,6 @@ export function MeterRow({
       {...frameProps}
     >
       <FigureLine title={title}>
-        {figureIcon && <Icon icon={figureIcon} size={16} tone={figureTone} />}
         <AppText variant="bodyStrong" tone={figureTone}>
           {figure}
         </AppText>

@@ -2,31 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { AppText } from '../AppText';
-import { Button, type Action } from '../Button';
-import { WrapRow } from '../WrapRow';
 
-interface SectionTitleProps {
-  title: string;
-  action?: Action;
-}
-
-export function SectionTitle({
-  title,
-  action,
-}: SectionTitleProps): ReactElement {
+export function SectionTitle({ title }: { title: string }): ReactElement {
   return (
-    <WrapRow justify="space-between" style={styles.row}>
-      <AppText header variant="subheading" style={styles.title}>
-        {title}
-      </AppText>
-      {action && <Button variant="text" style={styles.action} {...action} />}
-    </WrapRow>
+    <AppText header variant="subheading" style={styles.title}>
+      {title}
+    </AppText>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { marginTop: space.xs },
-  title: { flexShrink: 1 },
-  // The touch target reaches into the gaps, so that all titles sit alike.
-  action: { marginVertical: -space.sm },
-});
+const styles = StyleSheet.create({ title: { marginTop: space.xs } });
