@@ -67,8 +67,9 @@ module.exports = defineConfig(
   forbid(['index.js', 'App.tsx', 'src/**'], outsideApp),
   forbid(['src/components/**'], [...outsideApp, 'screens']),
   forbid(['src/hooks/**'], [...outsideApp, ...views]),
-  forbid(['src/store/**'], [...outsideApp, ...views, 'hooks']),
+  forbid(['src/{store,utils}/**'], [...outsideApp, ...views, 'hooks']),
   forbid(['src/services/**'], [...outsideApp, ...views, 'hooks', 'store']),
+  // The phone's day pickers are services that draw, so they may use components.
   forbid(['src/services/native/*.tsx'], [...outsideApp, 'screens']),
   forbid(['server/**'], [...unshipped, 'src']),
   forbid(['core/**'], [...outsideApp, 'src'], ['^react', '^node:']),

@@ -5,9 +5,9 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { MessageTone } from '../../store/notice';
 import { space, tints } from '../../theme';
-import { useAnnouncement } from '../../utils/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 

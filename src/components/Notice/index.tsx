@@ -6,6 +6,7 @@ import Animated, {
   type CSSAnimationProperties,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   paletteStyles,
   radius,
@@ -14,7 +15,6 @@ import {
   space,
   usePalette,
 } from '../../theme';
-import { useAnnouncement } from '../../utils/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { MESSAGE_ICONS } from '../InlineMessage';
