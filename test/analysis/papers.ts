@@ -3,8 +3,7 @@ import type { Attempt, FinishedAttempt } from '../../core/records/attempt';
 import type { IndexEntry } from '../../core/records/content';
 import { withScore } from '../../core/sitting/answerSheet';
 import { runningAttempt, START } from '../core/sittings';
-
-export const DAY = 86_400_000;
+import { DAY } from '../support/time';
 
 /** Correct, wrong and blank. */
 export type Counts = [number, number?, number?];

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import type { Tokens } from '../../core/records/account';
 import { REFUSAL_STATUS, type RefusalCode } from '../../core/refusal';
 import { connectHttpApi } from '../../src/services/api/httpApi';
+import { spiedTokens } from '../support/spiedTokens';
 
 export interface Seen {
   url: string;
@@ -72,12 +72,7 @@ export async function connectTo(
   servers.push(server);
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  let pair = { accessToken: 'a1', refreshToken: 'r1' };
-  const tokens = {
-    current: () => pair,
-    replace: jest.fn(async (next: Tokens) => void (pair = next)),
-    expire: jest.fn(),
-  };
+  const tokens = spiedTokens({ accessToken: 'a1', refreshToken: 'r1' });
   const onReachability = jest.fn();
   const { port } = server.address() as AddressInfo;
   const api = connectHttpApi(`http://127.0.0.1:${port}`)({

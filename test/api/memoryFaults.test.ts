@@ -1,7 +1,7 @@
-import type { Tokens } from '../../core/records/account';
 import { content } from '../contract/support/content';
 import { outcome } from '../contract/support/outcome';
 import { MemoryBackend, Network } from '../memoryApi';
+import { spiedTokens } from '../support/spiedTokens';
 
 const clock = {
   now: () => Date.now(),
@@ -18,14 +18,10 @@ afterEach(() => jest.useRealTimers());
 /** A phone on a network of its own, and a look at its stars that no fault touches. */
 async function signedIn() {
   const backend = new MemoryBackend({ clock, content });
-  let pair: Tokens = await backend
+  const signIn = await backend
     .connect({ tokens: null, onReachability() {} })
     .register({ email: 'anna@example.org', password: 'turno di notte' });
-  const tokens = {
-    current: () => pair,
-    replace: async (next: Tokens) => void (pair = next),
-    expire: jest.fn(),
-  };
+  const tokens = spiedTokens(signIn);
   const binding = { tokens, onReachability: jest.fn() };
   const network = new Network(clock);
   const api = backend.connectOver(network)(binding);

@@ -1,10 +1,10 @@
+import { MINUTE } from '../support/time';
 import { onBothBackends } from './support/backends';
 import {
   content,
   freeBank,
   futurePaper,
   idsOf,
-  MINUTE,
   paperOf,
   questionSet,
   reservedPaper,

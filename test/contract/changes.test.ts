@@ -1,7 +1,7 @@
+import { MINUTE } from '../support/time';
 import { onBothBackends } from './support/backends';
 import {
   idsOf,
-  MINUTE,
   paperOf,
   questionSet,
   RIGHT,

@@ -1,5 +1,6 @@
+import { MINUTE } from '../support/time';
 import { onBothBackends } from './support/backends';
-import { MINUTE, RIGHT, shortPaper, WRONG } from './support/content';
+import { RIGHT, shortPaper, WRONG } from './support/content';
 import { outcome } from './support/outcome';
 import {
   newCandidate,

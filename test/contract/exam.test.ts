@@ -5,8 +5,9 @@ import {
   withStrikeToggled,
   withTimeSpent,
 } from '../../core/sitting/answerSheet';
+import { MINUTE } from '../support/time';
 import { onBothBackends } from './support/backends';
-import { fullPaper, MINUTE, RIGHT, shortPaper, WRONG } from './support/content';
+import { fullPaper, RIGHT, shortPaper, WRONG } from './support/content';
 import { outcome } from './support/outcome';
 import { newCandidate, type Phone } from './support/phones';
 import {

@@ -1,5 +1,6 @@
+import { MINUTE } from '../support/time';
 import { onBothBackends } from './support/backends';
-import { MINUTE, shortPaper } from './support/content';
+import { shortPaper } from './support/content';
 import { outcome } from './support/outcome';
 import { newCandidate, type Phone } from './support/phones';
 

@@ -1,5 +1,5 @@
+import { MINUTE } from '../support/time';
 import { onBothBackends } from './support/backends';
-import { MINUTE } from './support/content';
 import { outcome, repeatedly } from './support/outcome';
 import {
   guestOf,

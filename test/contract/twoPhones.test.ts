@@ -4,8 +4,9 @@ import {
   withAnswer,
   withMarkToggled,
 } from '../../core/sitting/answerSheet';
+import { MINUTE } from '../support/time';
 import { onBothBackends } from './support/backends';
-import { MINUTE, RIGHT, shortPaper, WRONG } from './support/content';
+import { RIGHT, shortPaper, WRONG } from './support/content';
 import { outcome } from './support/outcome';
 import { newCandidate, secondPhone, type Phone } from './support/phones';
 import { afterStart, answered, finished, plainForm } from './support/sittings';

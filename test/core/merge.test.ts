@@ -12,7 +12,8 @@ import {
   withTimeSpent,
 } from '../../core/sitting/answerSheet';
 import { mergeAttempt } from '../../core/sitting/merge';
-import { MINUTE, runningAttempt, STARTED_AT } from './sittings';
+import { MINUTE } from '../support/time';
+import { runningAttempt, STARTED_AT } from './sittings';
 
 const blank = runningAttempt(3);
 const outcome = ({ answers, changedAt, state, submittedAt }) => ({

@@ -3,13 +3,8 @@ import { currentAverage, historyOf } from '../../core/analysis/history';
 import { defaultDurationMin } from '../../core/examFormat';
 import { accuracyPercent, scoreText } from '../../core/scoring';
 import { withAnswer, withScore } from '../../core/sitting/answerSheet';
-import {
-  finishedAttempt,
-  keysAtA,
-  MINUTE,
-  runningAttempt,
-  START,
-} from './sittings';
+import { MINUTE } from '../support/time';
+import { finishedAttempt, keysAtA, runningAttempt, START } from './sittings';
 
 const shownScore = attempt => scoreText(withScore(attempt, keysAtA).score);
 const sheet = (right, wrong, blank) =>

@@ -4,10 +4,10 @@ import {
   endSimulation,
   withAnswer,
 } from '../../core/sitting/answerSheet';
+import { MINUTE } from '../support/time';
 
 export const STARTED_AT = '2027-01-12T08:00:00.000Z';
 export const START = Date.parse(STARTED_AT);
-export const MINUTE = 60_000;
 
 /** Every question's key is option A. */
 export const keysAtA = { get: () => ({ correctIndex: 0 }) };

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { endSimulation } from '../../core/sitting/answerSheet';
 import { readSimulationClock } from '../../core/sitting/timing';
-import { MINUTE, runningAttempt, START } from './sittings';
+import { MINUTE } from '../support/time';
+import { runningAttempt, START } from './sittings';
 
 const attempt = runningAttempt(1);
 

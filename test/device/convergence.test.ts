@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { CANDIDATE, MINUTE, openSchool } from './school';
+import { MINUTE } from '../support/time';
+import { CANDIDATE, openSchool } from './school';
 
 const RUNS = Number(process.env.CONVERGENCE_RUNS ?? 300);
 const PAPER_SIZE = 4;

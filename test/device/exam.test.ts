@@ -1,5 +1,6 @@
+import { MINUTE } from '../support/time';
 import { settle } from './manualClock';
-import { MINUTE, openSchool } from './school';
+import { openSchool } from './school';
 
 const minutesUsed = (phone, id) =>
   phone.account.stopwatch.seconds.getState()[id] / 60;

@@ -1,6 +1,7 @@
 import { createExamStart } from '../../src/store/examStart';
+import { MINUTE } from '../support/time';
 import { PAPER_PASSWORD } from './phone';
-import { MINUTE, openSchool, question } from './school';
+import { openSchool, question } from './school';
 
 async function openCountdown() {
   const { phone, clock } = await openSchool();

@@ -1,4 +1,5 @@
-import { MINUTE, openSchool } from './school';
+import { MINUTE } from '../support/time';
+import { openSchool } from './school';
 
 async function finishPractice(phone, questionId) {
   const { id } = phone.account.sittings.startPractice({

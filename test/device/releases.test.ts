@@ -4,12 +4,13 @@ import { poolFilterSchema } from '../../core/practice/filter';
 import { feedbackSchema } from '../../core/records/attempt';
 import { savedFiltersSchema } from '../../core/search/savedFilters';
 import { MemoryBackend } from '../memoryApi';
+import { MINUTE } from '../support/time';
 import { FakeStorage } from './fakeStorage';
 import { ManualClock } from './manualClock';
 import { PAPER_PASSWORD, Phone } from './phone';
 // What release 1.0 left on a phone that died offline in mid-exam. Never edit it: migrate.
 import release from './releases/1.0.json';
-import { CANDIDATE, MINUTE } from './school';
+import { CANDIDATE } from './school';
 
 /** Launches offline, five minutes after the old release last ran. */
 async function updatedPhone() {

@@ -1,10 +1,10 @@
 import { hashPaperPassword } from '../../core/paperPassword';
 import { MemoryBackend } from '../memoryApi';
+import { CARDIOLOGY } from '../support/cardiology';
 import { ManualClock } from './manualClock';
 import { PAPER_PASSWORD, Phone } from './phone';
 
 export const CANDIDATE = 'candidate@school.example';
-export const MINUTE = 60_000;
 
 /** A free bank question whose key is option A. */
 export const question = (number: number, changes = {}) => ({
@@ -33,13 +33,7 @@ export async function openSchool({
   const backend = new MemoryBackend({
     clock,
     content: {
-      subjects: [
-        {
-          id: 'cardiologia',
-          name: 'Cardiologia',
-          topics: [{ id: 'aritmie', name: 'Aritmie' }],
-        },
-      ],
+      subjects: [CARDIOLOGY],
       questions,
       simulations: ['first', 'second'].map((id, i) => ({
         id,

@@ -1,5 +1,6 @@
+import { MINUTE } from '../support/time';
 import { ACCOUNT_PASSWORD } from './phone';
-import { CANDIDATE, MINUTE, openSchool } from './school';
+import { CANDIDATE, openSchool } from './school';
 
 test('a refused refresh signs out, and the work is sent after the next sign-in', async () => {
   const { phone, backend, clock, storedAttempts } = await openSchool();

@@ -1,6 +1,7 @@
 import { IMAGE_CACHE_BYTES } from '../../src/services/imageCache';
+import { MINUTE } from '../support/time';
 import { PAPER_PASSWORD } from './phone';
-import { CANDIDATE, MINUTE, openSchool } from './school';
+import { CANDIDATE, openSchool } from './school';
 
 test('with a bank of 30,000 an answer writes only its own attempt', async () => {
   const { phone, clock } = await openSchool({ bankSize: 30_000 });

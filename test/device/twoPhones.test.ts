@@ -1,5 +1,6 @@
 import { simulationToReopen } from '../../core/sitting/overview';
-import { CANDIDATE, MINUTE, openSchool, question } from './school';
+import { MINUTE } from '../support/time';
+import { CANDIDATE, openSchool, question } from './school';
 
 async function sit(phone, answers, simulationId = 'first') {
   const id = await phone.startExam(simulationId);

@@ -3,8 +3,10 @@ import { Platform } from 'react-native';
 import { START_COUNTDOWN_SEC } from '../../core/examFormat';
 import { hashPaperPassword } from '../../core/paperPassword';
 import { ACCOUNT_PASSWORD, PAPER_PASSWORD } from '../device/phone';
-import { CANDIDATE, MINUTE, question } from '../device/school';
+import { CANDIDATE, question } from '../device/school';
 import { MemoryBackend } from '../memoryApi';
+import { CARDIOLOGY } from '../support/cardiology';
+import { MINUTE } from '../support/time';
 import { phone } from './fakes/phone';
 
 const IMAGE = 'https://corsia.test/images/ecg';
@@ -21,13 +23,7 @@ const questions = [0, 1, 2, 3].map(number =>
 const backend = new MemoryBackend({
   clock: { now: () => Date.now(), schedule: () => () => {} },
   content: {
-    subjects: [
-      {
-        id: 'cardiologia',
-        name: 'Cardiologia',
-        topics: [{ id: 'aritmie', name: 'Aritmie' }],
-      },
-    ],
+    subjects: [CARDIOLOGY],
     questions,
     simulations: [
       {

@@ -5,10 +5,10 @@ import {
   indexChanges,
   type Exposure,
 } from '../../core/access/questions';
+import { MINUTE } from '../support/time';
 import { newSitting, PAPER, QUESTION_IDS } from './support';
 
 const NOW = Date.parse('2027-03-01T09:00:00Z');
-const MINUTE = 60_000;
 const YEAR = 365 * 24 * 60 * MINUTE;
 const clockError = fc.integer({ min: -YEAR, max: YEAR });
 const iso = (time: number) => new Date(time).toISOString();

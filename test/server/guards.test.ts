@@ -1,6 +1,7 @@
 import { sweepLapsed } from '../../server/accounts/sweep';
 import { TRIES_PER_NETWORK_MINUTE } from '../../server/routes/auth';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { MINUTE } from '../support/time';
 import {
   dump,
   newAddress,
@@ -13,7 +14,6 @@ import {
   type User,
 } from './support';
 
-const MINUTE = 60_000;
 let server: TestServer;
 let user: User;
 

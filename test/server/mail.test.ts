@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { smtpMailer } from '../../server/mail/smtpMailer';
+import { startMailbox } from '../support/mailbox';
 import { startTestServer, type TestServer } from '../support/testServer';
-import { startMailbox } from './mailbox';
 import { httpClient, newAddress, newUser, PASSWORD } from './support';
 
 const events = new EventEmitter();

@@ -2,6 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
+import { startMailbox } from '../support/mailbox';
 import {
   createEmptyDatabase,
   type TestDatabase,
@@ -16,7 +17,6 @@ import {
   someoneWaits,
   times,
 } from './support';
-import { startMailbox } from './mailbox';
 
 let database: TestDatabase;
 let mailbox: Awaited<ReturnType<typeof startMailbox>>;

@@ -1,18 +1,13 @@
 import { buildServer, type ServerParts } from '../../server/buildServer';
 import type { Mail } from '../../server/mail/Mailer';
 import { createTestDatabase } from './testDatabase';
+import { stoppedClock } from './time';
 
 /** The real server on loopback, with its own database, a mailbox, and a clock that moves only when told. */
 export async function startTestServer(parts: Partial<ServerParts> = {}) {
   const database = await createTestDatabase();
   const mails: Mail[] = [];
-  let time = Date.now();
-  const clock = {
-    now: () => time,
-    advance(ms: number) {
-      time += ms;
-    },
-  };
+  const clock = stoppedClock(Date.now());
   const settings = {
     publicUrl: '',
     tokenSecret: 'a secret that only the tests ever use',

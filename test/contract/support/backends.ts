@@ -3,14 +3,13 @@ import { publishContent } from '../../../server/staff/publish';
 import { connectHttpApi } from '../../../src/services/api/httpApi';
 import { MemoryBackend } from '../../memoryApi';
 import { startTestServer } from '../../support/testServer';
+import { stoppedClock } from '../../support/time';
 import { content } from './content';
 import type { Backend } from './phones';
 
 function inMemory(): Backend {
-  let time = Date.parse('2026-03-01T08:00:00Z');
   const clock = {
-    now: () => time,
-    advance: (ms: number) => void (time += ms),
+    ...stoppedClock(Date.parse('2026-03-01T08:00:00Z')),
     schedule() {
       throw new Error('Only an injected fault needs a timer');
     },

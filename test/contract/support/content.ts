@@ -3,11 +3,11 @@ import type {
   AuthoredQuestion,
   AuthoredSimulation,
 } from '../../../core/records/content';
+import { CARDIOLOGY } from '../../support/cardiology';
 
 /** Every question's key, and an option that is not. */
 export const RIGHT = 0;
 export const WRONG = 3;
-export const MINUTE = 60_000;
 
 export const idsOf = (records: readonly { id: string }[]) =>
   records.map(({ id }) => id);
@@ -73,13 +73,7 @@ export const futurePaper = paperOf('future', futureQuestions, {
 });
 
 export const content = {
-  subjects: [
-    {
-      id: 'cardiologia',
-      name: 'Cardiologia',
-      topics: [{ id: 'aritmie', name: 'Aritmie' }],
-    },
-  ],
+  subjects: [CARDIOLOGY],
   questions: [
     freeBank,
     schoolBank,

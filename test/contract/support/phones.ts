@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { SignIn, Tokens } from '../../../core/records/account';
+import type { SignIn } from '../../../core/records/account';
 import type { AuthoredSimulation } from '../../../core/records/content';
 import { blankAttempt } from '../../../core/sitting/answerSheet';
 import type { ConnectApi } from '../../../src/services/api/Api';
 import type { Content } from '../../memoryApi';
+import { spiedTokens } from '../../support/spiedTokens';
 
 /** What a test can do to either backend from outside the `Api`. */
 export interface Backend {
@@ -24,12 +25,7 @@ export const guestOf = ({ connect }: Backend) =>
   connect({ tokens: null, onReachability() {} });
 
 function phoneOn(backend: Backend, { profile, ...first }: SignIn) {
-  let pair = first;
-  const tokens = {
-    current: () => pair,
-    replace: async (next: Tokens) => void (pair = next),
-    expire: jest.fn(),
-  };
+  const tokens = spiedTokens(first);
   const api = backend.connect({ tokens, onReachability() {} });
   const { uid, email, dataEpoch } = profile;
   const now = () => new Date(backend.clock.now()).toISOString();

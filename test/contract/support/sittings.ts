@@ -4,7 +4,7 @@ import {
   endSimulation,
   withAnswer,
 } from '../../../core/sitting/answerSheet';
-import { MINUTE } from './content';
+import { MINUTE } from '../../support/time';
 
 /** Gives the answers from the first question on, within the first second. */
 export function answered(attempt: Attempt, answers: Answer[]) {

@@ -8,11 +8,8 @@ import { BUNDLE_FILE } from './run';
 import { startSchool, type School, type User } from './school';
 
 export { expect };
-export type { Phone, School, User };
-
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
+export type { Phone };
+export { HOUR, MINUTE, SECOND } from '../../support/time';
 
 interface Options {
   /** A new free candidate, a new enrolled student, or the sample student with a history. */

@@ -5,6 +5,7 @@ import type { AuthoredQuestion } from '../../../core/records/content';
 import { sampleContent } from '../../../dev/content';
 import type { Api } from '../../../src/services/api/Api';
 import { finishedAttempt } from '../../core/sittings';
+import { HOUR } from '../../support/time';
 import type { School } from './school';
 
 export const OWN_PAPER = {
@@ -44,7 +45,7 @@ export async function publishOwnPaper(
 export async function sitOwnPaper(api: Api, answers: Answer[]) {
   const { id, password } = OWN_PAPER;
   await api.checkPassword(id, hashPaperPassword(id, password));
-  const startedAt = new Date(Date.now() - 3_600_000).toISOString();
+  const startedAt = new Date(Date.now() - HOUR).toISOString();
   await api.putAttempt(
     finishedAttempt(answers, {
       id: randomUUID(),

@@ -18,8 +18,8 @@ import { smtpMailer } from '../../../server/mail/smtpMailer';
 import { enrol, unenrol } from '../../../server/staff/enrolment';
 import { publishContent, publishFile } from '../../../server/staff/publish';
 import { connectHttpApi } from '../../../src/services/api/httpApi';
+import { startMailbox } from '../../support/mailbox';
 import { copyDatabase } from '../../support/testDatabase';
-import { startMailbox } from './mailbox';
 
 /** The real server for one flow, on its own copy of the seeded database. It serves `appFiles` too. */
 export async function startSchool(templateName: string, appFiles: PageFiles) {
@@ -90,7 +90,7 @@ export async function startSchool(templateName: string, appFiles: PageFiles) {
     async stop() {
       http.close().closeAllConnections();
       await server.close();
-      await Promise.all([mailbox.stop(), drop()]);
+      await Promise.all([mailbox.close(), drop()]);
     },
   };
 }
