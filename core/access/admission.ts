@@ -113,7 +113,7 @@ function hasTimeLeft(running: RunningSimulation, time: number): boolean {
   return time < begunAt + durationMsOf(running);
 }
 
-/** Naming a question makes it readable, so the user must have been able to meet it. */
+/** A practice or a star opens its questions' text, so each must have been open to the user before. */
 function requireMet(
   questionIds: readonly string[],
   begunAt: number,

@@ -10,7 +10,7 @@ export function recordDeleted(): Refusal {
   return new Refusal('deleted', 'This record has been deleted');
 }
 
-/** The counter decides; the record's own date only in a write without one. */
+/** Turns down what predates "Delete my data". An upload with no `dataEpoch` is judged by its date. */
 export function refuseIfErased(
   account: Erasure,
   dataEpoch: number | undefined,

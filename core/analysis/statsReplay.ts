@@ -12,7 +12,7 @@ export interface StatsReplay {
   statsOf(history: History, index: QuestionIndex): QuestionStats;
 }
 
-/** The server's copy of an attempt takes the phone's place, and shares these with it. */
+/** A sync replaces an attempt but keeps its unchanged arrays, so those are compared. */
 function isSameSheet(a: FinishedAttempt, b?: FinishedAttempt): boolean {
   return (
     a.answers === b?.answers &&

@@ -15,8 +15,8 @@ export function byName(
 }
 
 /**
- * The three weakest subjects of one attempt, by `(correct + 5p) / (questions + 5)`,
- * where `p` is the attempt's accuracy: one miss says less than nine in fourteen.
+ * The three weakest subjects of one attempt. Each one's accuracy is drawn towards
+ * the whole attempt's, because one miss says less than nine in fourteen.
  */
 export function weakestSubjects(
   { tally: whole, subjects }: Breakdown,

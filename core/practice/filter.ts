@@ -89,7 +89,7 @@ export function countBySource(
   return total;
 }
 
-/** A source stands for itself being empty, in every subject. */
+/** `scope`: other subjects have matches. A source: it is empty in all of them. */
 export type Shortage = 'offline' | 'sealed' | 'scope' | Source;
 
 interface Supply {
@@ -110,7 +110,7 @@ export function shortageOf(
   if (notOnDevice.some(matches)) return 'offline';
 
   const isWithin = withinScope(filter.scope);
-  // Whatever its last result, or the reason itself would give that result away.
+  // Any sealed question that was sat counts: asking for a miss would reveal its result.
   const wasSat = (entry: IndexEntry): boolean =>
     isWithin(entry) && past.stats.has(entry.id);
   if (sealed.some(filter.source === 'wrong_blank' ? wasSat : matches))

@@ -16,7 +16,7 @@ function longestAgoFirst(stats: QuestionStat[]): string[] {
     .map(stat => stat.questionId);
 }
 
-/** Wrong or blank first, then never seen, then those seen longest ago. */
+/** Mistakes lead, new questions follow, and old right answers fill what room is left. */
 export function suggestedSet(
   pool: readonly IndexEntry[],
   stats: QuestionStats,

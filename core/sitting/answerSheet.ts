@@ -119,7 +119,7 @@ export function endSimulation(attempt: Attempt, elapsedMs: number): Attempt {
   return { ...attempt, ...simulationEnding(attempt, endMs) };
 }
 
-/** Drops the questions that were never shown, so that they are not counted as blanks. */
+/** Keeps only what came on screen: the rest would count as blanks. */
 export function endPractice(attempt: Attempt, now: number): Attempt {
   const kept = attempt.questionIds.flatMap((_, position) =>
     position === attempt.position || wasShown(attempt, position)

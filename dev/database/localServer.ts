@@ -4,7 +4,7 @@ import { userInfo } from 'node:os';
 /** Where Linux packages and Homebrew put PostgreSQL's socket. */
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
-/** The address of a database on the local server, as `psql` would reach it. `pg` reads PGPASSWORD itself. */
+/** A local database's address, with the same defaults as `psql`. `pg` reads PGPASSWORD itself. */
 export function localDatabaseUrl(name: string): string {
   const { PGHOST, PGPORT, PGUSER } = process.env;
   const port = PGPORT || '5432';

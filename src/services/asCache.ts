@@ -1,6 +1,6 @@
 import type { Shelf } from './shelf';
 
-/** For what can be had again: storage that cannot be read holds nothing, and stops nothing. */
+/** For data that can be fetched again: a failed read counts as an empty one. */
 export function asCache(shelf: Shelf): Shelf {
   return {
     ...shelf,

@@ -35,7 +35,7 @@ test('a score shows its total unless the paper is a full one', () => {
 });
 
 describe('the three weakest subjects', () => {
-  test('5 of 14 is weaker than 0 of 1 in an attempt at 70%', () => {
+  test('nine misses in fourteen count for more than a lone one', () => {
     expect(weakestOf({ a: [0, 1], b: [5, 5, 4], c: [93, 32] })).toEqual([
       'b',
       'a',
@@ -44,7 +44,7 @@ describe('the three weakest subjects', () => {
     expect(pointsLost(tally(5, 5, 4))).toBe(10.25);
   });
 
-  test('ties go to more points lost, then by name', () => {
+  test('among equals the costlier leads, and then the alphabet', () => {
     const names = {
       a: 'Urologia',
       b: 'Ematologia',
@@ -59,7 +59,7 @@ describe('the three weakest subjects', () => {
     ).toEqual(['c', 'd', 'b']);
   });
 
-  test('a subject with no point lost is never listed', () => {
+  test('a flawless subject is left out', () => {
     expect(weakestOf({ a: [1], b: [60, 1], c: [0, 70] })).toEqual(['c', 'b']);
     expect(weakestOf({ a: [10], b: [4] })).toEqual([]);
   });

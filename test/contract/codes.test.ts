@@ -68,7 +68,7 @@ onBothBackends(backend => {
     });
   });
 
-  test('the wait before another code is counted for each purpose apart', async () => {
+  test('confirmation and reset codes have separate resend waits', async () => {
     backend.clock.advance(20_000);
     await expect(phone.api.resendEmailCode()).rejects.toMatchObject({
       code: 'too_many_tries',
@@ -94,7 +94,7 @@ onBothBackends(backend => {
     expect(mailsTo(unknown)).toEqual([]);
   });
 
-  test('a reset confirms the address and signs every other phone out', async () => {
+  test('after a reset the address is confirmed, and older sign-ins are over', async () => {
     await backend.enrol(phone.email);
     await askReset(phone.email.toUpperCase());
     await reset(phone.lastCode());

@@ -112,7 +112,7 @@ onBothBackends(backend => {
     expect(await tablet.api.putAttempt(stillOpen)).toEqual(result);
   });
 
-  test('a copy with no stamps replaces the answers of a running attempt only', async () => {
+  test('unstamped answers win while the attempt runs, and never after', async () => {
     const plain = plainForm(answered(sitting, [null, WRONG]));
     await phone.api.putAttempt(answered(sitting, [RIGHT, RIGHT]));
     const replaced = await tablet.api.putAttempt(plain);

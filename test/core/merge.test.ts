@@ -76,7 +76,7 @@ test('an earlier end brings back the answer that stood then', () => {
   });
 });
 
-test('a copy with no stamps replaces the answers of a running attempt only', () => {
+test('unstamped answers win while the attempt runs, and never after', () => {
   const stored = withAnswer(blank, 0, 1, 500);
   const upload = withoutStamps({ ...blank, answers: [null, 4, null] });
   expect(mergeAttempt(stored, upload).answers).toEqual([null, 4, null]);

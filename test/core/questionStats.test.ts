@@ -24,7 +24,7 @@ test.each(['B', 'BC', 'C', 'WCC', 'WWCC', 'WWCCC'])(
   },
 );
 
-test('a question counts each time that it is sat', () => {
+test('every sitting of a question adds to its record', () => {
   expect(statFor('WCCB')).toMatchObject({
     seen: 4,
     correct: 2,

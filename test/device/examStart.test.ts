@@ -89,7 +89,7 @@ test('a download still running at 0:00 holds back the exam and its clock', async
   expect(startTimes()).toEqual([200]);
 });
 
-test('a phone locked during the countdown loses no time', async () => {
+test('the exam waits for a locked phone, and keeps its full time', async () => {
   const { phone, clock, send, startTimes } = await openCountdown();
   await send();
   phone.setForeground(false);
