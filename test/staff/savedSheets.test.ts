@@ -56,7 +56,7 @@ describe('a CSV file', () => {
   test.each([';', ',', '\t'])(
     'keeps a quoted cell whole with %j',
     async delimiter => {
-      const stem = 'Ore 9:00; diluizione 1:1000, dose 0,5 mg';
+      const stem = 'Prelievo alle 7:30; ANA 1:160, TSH 0,4';
       const text = csvText([row(1, { Domanda: 'STEM' })], delimiter).replace(
         'STEM',
         `"${stem}"`,
