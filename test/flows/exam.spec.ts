@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { sampleContent } from '../../dev/content';
 import { expect, MINUTE, SECOND, test } from './support';
@@ -14,15 +13,9 @@ import {
   simulationRow,
   startExam,
 } from './support/sitting';
+import { violationsOn } from './support/violations';
 
 const timer = (page: Page) => page.getByRole('timer');
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  expect(violations).toEqual([]);
-}
 
 async function expectResultOverHome(page: Page) {
   await expect(button(page, 'Rivedi le domande')).toBeVisible();
@@ -48,7 +41,7 @@ test('a simulation, from its password to a submit tapped twice', async ({
   await test.step('with the right one the exam opens after three minutes', async () => {
     await sendPassword(page, FULL.password);
     await expect(page.getByText('la prova resta sul telefono')).toBeVisible();
-    await expectAccessible(page);
+    expect(await violationsOn(page)).toEqual([]);
     await phone.moveClock(2 * MINUTE);
     await expect(timer(page)).toContainText(/^0:\d\d/);
     expect(await api.listAttemptChanges(0, 50)).toEqual([]);
@@ -67,7 +60,7 @@ test('a simulation, from its password to a submit tapped twice', async ({
   await test.step('Summary tells each state, and jumps', async () => {
     await option(page, 0).click();
     await page.getByRole('checkbox', { name: 'Segna da rivedere' }).click();
-    await expectAccessible(page);
+    expect(await violationsOn(page)).toEqual([]);
     await answerInTurn(page, [null, 1, 2]);
     await button(page, 'Cancella risposta').click();
     await button(page, 'Riepilogo').dblclick();
@@ -75,7 +68,7 @@ test('a simulation, from its password to a submit tapped twice', async ({
       button(page, 'Domanda 1, con risposta, da rivedere'),
     ).toBeVisible();
     await expect(button(page, 'Domanda 3, in bianco, attuale')).toBeVisible();
-    await expectAccessible(page);
+    expect(await violationsOn(page)).toEqual([]);
     await button(page, 'Prossima da rivedere').click();
     await expect(option(page, 0)).toBeChecked();
   });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Language } from '../../core/records/account';
 import { expect, test as flow } from '../flows/support';
+import { violationsOn } from '../flows/support/violations';
 import {
   addSystemBars,
   capture,
@@ -9,7 +10,7 @@ import {
   settle,
   type Device,
 } from './captures';
-import { accessViolations, sidewaysOverflow, strayLines } from './checks';
+import { sidewaysOverflow, strayLines } from './checks';
 import { createGuide, type Guide } from './guide';
 
 export interface TourOptions {
@@ -48,7 +49,7 @@ export const test = flow.extend<TourOptions & { guide: Guide }>({
       await settle(page);
       await check(strayLines(page, language));
       await check(sidewaysOverflow(page));
-      if (!captured) return check(accessViolations(page));
+      if (!captured) return check(violationsOn(page));
 
       const file = `${part}.${String(stops).padStart(2, '0')}.${stop}.png`;
       // Each round starts where the last one ended, which saves a redraw.
@@ -59,7 +60,7 @@ export const test = flow.extend<TourOptions & { guide: Guide }>({
           await capture(page, device, `${look}/${file}`);
         }
         sizes.reverse();
-        await check(accessViolations(page), `${stop}, ${colorScheme}`);
+        await check(violationsOn(page), `${stop}, ${colorScheme}`);
       }
       schemes.reverse();
     }
