@@ -1,10 +1,13 @@
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import { Pool, type QueryResultRow } from 'pg';
+import { namingPool } from './namingPool';
 import type { Tables } from './tables';
 import { closeOverdueConnections } from './timeLimit';
 
 const POOL_SIZE = 10;
 const CONNECTION_WAIT_MS = 5_000;
+
+const statementNames = new Map<string, string>();
 
 /** The database, or a transaction on it. */
 export type Queries = Kysely<Tables>;
@@ -13,7 +16,9 @@ export class Database extends Kysely<Tables> {
   readonly pool: Pool;
 
   constructor(pool: Pool) {
-    super({ dialect: new PostgresDialect({ pool }) });
+    super({
+      dialect: new PostgresDialect({ pool: namingPool(pool, statementNames) }),
+    });
     this.pool = pool;
   }
 
@@ -49,6 +54,7 @@ export function preparedStatement<
   name: string,
   text: string,
 ): (db: Queries, ...values: Values) => Promise<Row[]> {
+  statementNames.set(text, name);
   return async (db, ...values) => {
     const { rows } = await (db instanceof Database
       ? db.pool.query<Row, unknown[]>({ name, text, values })
