@@ -9,6 +9,8 @@ import { readEnvironment } from './settings';
 
 /** Half of what a phone waits, so that it hears when to come back. */
 const DATABASE_TIME_LIMIT_MS = 5_000;
+/** Past Node's 511, a burst of connections is dropped with no reply at all. */
+const CONNECTION_BACKLOG = 4_096;
 
 async function main(): Promise<void> {
   // On a large machine V8 would let the heap reach four times what is in use.
@@ -36,7 +38,11 @@ async function main(): Promise<void> {
     await app.close();
     await db.destroy();
   });
-  await app.listen({ host: environment.HOST, port: environment.PORT });
+  await app.listen({
+    host: environment.HOST,
+    port: environment.PORT,
+    backlog: CONNECTION_BACKLOG,
+  });
 }
 
 main().catch((error: NodeJS.ErrnoException) => {
