@@ -1,5 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import {
+  useCallback,
   useLayoutEffect,
   useMemo,
   type ReactElement,
@@ -51,7 +52,7 @@ export function OpenQuestion({
   scrollRef,
 }: OpenQuestionProps): ReactElement | null {
   const { t } = useTranslation();
-  const { sittings } = useAccount();
+  const { sittings, attempts } = useAccount();
   const { id, questionIds } = attempt;
   const line = useSitting(id, openLine);
   const position = line?.position ?? 0;
@@ -69,11 +70,15 @@ export function OpenQuestion({
         sittings.answer(id, position, option);
         void hapticTick();
       },
-      strike: (option: number): void =>
-        sittings.toggleStrike(id, position, option),
       mark: (): void => sittings.toggleMark(id, position),
     }),
     [sittings, id, position],
+  );
+  // The same for every question, so that Next leaves its five buttons alone.
+  const strike = useCallback(
+    (option: number): void =>
+      sittings.toggleStrike(id, attempts.find(id)?.position ?? 0, option),
+    [sittings, attempts, id],
   );
 
   if (!line) return null;
@@ -94,7 +99,7 @@ export function OpenQuestion({
           struck={struck}
           revealed={revealed}
           onAnswer={act.answer}
-          onStrike={act.strike}
+          onStrike={strike}
         />
       ) : status === 'loading' ? (
         <Skeleton>

@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { OPTION_LETTERS } from '../../../core/records/content';
 import {
   CONTROL_HEIGHT,
-  MAX_LARGE_FONT_SCALE,
   paletteStyles,
   radius,
   scaled,
@@ -21,6 +20,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
+import { OptionLetter } from './OptionLetter';
 
 /** `correct` and `wrong` are the answer given; `key` is the right one, not given. */
 export type OptionState =
@@ -72,21 +72,12 @@ export const OptionRow = memo(function OptionRow({
   const note = final && verdict && t(`question.${verdict.note}`);
   const chosen = state === 'chosen';
   const struck = state === 'struck';
-  const strike =
-    onStrike && !final && !chosen ? () => onStrike(option) : undefined;
+  const strike = final || chosen ? undefined : onStrike;
   const textTone: Tone = struck ? 'quiet' : 'text';
 
   const content = (
     <>
-      <View style={[styles.disc, chosen && styles.chosenDisc]}>
-        <AppText
-          variant="captionStrong"
-          tone={chosen ? 'onMain' : textTone}
-          maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
-        >
-          {letter}
-        </AppText>
-      </View>
+      <OptionLetter option={option} chosen={chosen} tone={textTone} />
       <View style={styles.texts}>
         {/* Never bold: a new line break would move the rows under the thumb. */}
         <AppText
@@ -125,24 +116,41 @@ export const OptionRow = memo(function OptionRow({
         aria-checked={verdict?.given ?? false}
         disabled={final}
         onPress={() => onAnswer(option)}
-        onLongPress={strike}
+        onLongPress={strike && (() => strike(option))}
         style={[styles.row, styles[state]]}
       >
         {content}
       </Tappable>
       {strike && (
-        <IconButton
-          role="checkbox"
-          aria-checked={struck}
-          label={t('question.strike', { letter })}
-          icon={struck ? Undo2 : Strikethrough}
-          size={16}
-          tone="quiet"
-          onPress={strike}
-          style={styles.margin}
-        />
+        <StrikeButton option={option} struck={struck} onStrike={strike} />
       )}
     </View>
+  );
+});
+
+interface StrikeButtonProps {
+  option: number;
+  struck: boolean;
+  onStrike: (option: number) => void;
+}
+
+const StrikeButton = memo(function StrikeButton({
+  option,
+  struck,
+  onStrike,
+}: StrikeButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={struck}
+      label={t('question.strike', { letter: OPTION_LETTERS[option] })}
+      icon={struck ? Undo2 : Strikethrough}
+      size={16}
+      tone="quiet"
+      onPress={() => onStrike(option)}
+      style={useStyles().margin}
+    />
   );
 });
 
@@ -169,16 +177,6 @@ const useStyles = paletteStyles(palette => {
     correct: right,
     key: right,
     wrong: { borderColor: palette.wrong, backgroundColor: palette.wrongSoft },
-    disc: {
-      minWidth: scaled(29),
-      minHeight: scaled(29),
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 1,
-      borderRadius: radius.pill,
-      borderColor: palette.edge,
-    },
-    chosenDisc: { borderColor: palette.main, backgroundColor: palette.main },
     texts: { flex: 1 },
     struckText: { textDecorationLine: 'line-through' },
     margin: {
