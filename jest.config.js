@@ -35,5 +35,6 @@ module.exports = {
     phone('ios', ['**/*.test.tsx']),
     phone('android', ['**/test/native/**/*.test.tsx']),
   ],
+  maxWorkers: 2,
   testTimeout: 60_000,
 };
