@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 import { createInstance, type i18n as Translator } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { DEFAULT_LANGUAGE } from '../../core/records/account';
-import { en } from '../locales/en';
-import { it } from '../locales/it';
+import en from '../locales/en.json';
+import it from '../locales/it.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

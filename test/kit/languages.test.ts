@@ -1,5 +1,5 @@
-import { en } from '../../src/locales/en';
-import { it as italian } from '../../src/locales/it';
+import en from '../../src/locales/en.json';
+import italian from '../../src/locales/it.json';
 
 /** Every key, with the placeholders and tags of its text. */
 function outline(strings, path = '') {

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Language } from '../../core/records/account';
 import { sampleContent } from '../../dev/content';
-import { en } from '../../src/locales/en';
-import { it } from '../../src/locales/it';
+import en from '../../src/locales/en.json';
+import it from '../../src/locales/it.json';
 
 const stringsOf = (locale: object): string[] =>
   Object.values(locale).flatMap(value =>
