@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sheetCounts } from '../../../core/sitting/overview';
@@ -16,13 +16,27 @@ export function AnsweredBar({
   attemptId,
   onBand,
 }: AnsweredBarProps): ReactElement | null {
-  const { t } = useTranslation();
   const counts = useSitting(attemptId, attempt => {
     const { answered, total } = sheetCounts(attempt);
     return { answered, total };
   });
-  if (!counts) return null;
-  const { answered, total } = counts;
+  // The tick on the option is drawn first.
+  const shown = useDeferredValue(counts);
+  return shown ? <CountedBar {...shown} onBand={onBand} /> : null;
+}
+
+interface CountedBarProps {
+  answered: number;
+  total: number;
+  onBand?: boolean;
+}
+
+const CountedBar = memo(function CountedBar({
+  answered,
+  total,
+  onBand,
+}: CountedBarProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <Meter
@@ -40,7 +54,7 @@ export function AnsweredBar({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },

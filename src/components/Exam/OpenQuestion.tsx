@@ -1,6 +1,7 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import {
-  useCallback,
+  memo,
+  useDeferredValue,
   useLayoutEffect,
   useMemo,
   type ReactElement,
@@ -59,27 +60,26 @@ export function OpenQuestion({
   const { questionOf, status, refresh } = useSittingQuestions(questionIds);
   const questionId = questionIds[position] ?? '';
   const question = questionOf(questionId);
+  // Clear follows a moment after the options.
+  const isBlank = useDeferredValue(line?.answer === null);
 
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollRef, position]);
 
-  const act = useMemo(
-    () => ({
+  // The same for every question, so that Next leaves the buttons alone.
+  const act = useMemo(() => {
+    const here = (): number => attempts.find(id)?.position ?? 0;
+    return {
       answer(option: Answer): void {
-        sittings.answer(id, position, option);
+        sittings.answer(id, here(), option);
         void hapticTick();
       },
-      mark: (): void => sittings.toggleMark(id, position),
-    }),
-    [sittings, id, position],
-  );
-  // The same for every question, so that Next leaves its five buttons alone.
-  const strike = useCallback(
-    (option: number): void =>
-      sittings.toggleStrike(id, attempts.find(id)?.position ?? 0, option),
-    [sittings, attempts, id],
-  );
+      mark: (): void => sittings.toggleMark(id, here()),
+      strike: (option: number): void =>
+        sittings.toggleStrike(id, here(), option),
+    };
+  }, [sittings, attempts, id]);
 
   if (!line) return null;
   const { answer, marked, struck, revealed } = line;
@@ -99,7 +99,7 @@ export function OpenQuestion({
           struck={struck}
           revealed={revealed}
           onAnswer={act.answer}
-          onStrike={strike}
+          onStrike={act.strike}
         />
       ) : status === 'loading' ? (
         <Skeleton>
@@ -110,18 +110,33 @@ export function OpenQuestion({
         <ErrorState text={t('sitting.missingQuestion')} onRetry={refresh} />
       )}
       {attempt.feedback === 'end' && (
-        <Button
-          label={t('sitting.clear')}
-          variant="text"
-          icon={Eraser}
-          disabled={answer === null}
-          onPress={() => act.answer(null)}
-          style={styles.clear}
-        />
+        <ClearButton disabled={isBlank} onAnswer={act.answer} />
       )}
     </>
   );
 }
+
+interface ClearButtonProps {
+  disabled: boolean;
+  onAnswer: (answer: null) => void;
+}
+
+const ClearButton = memo(function ClearButton({
+  disabled,
+  onAnswer,
+}: ClearButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('sitting.clear')}
+      variant="text"
+      icon={Eraser}
+      disabled={disabled}
+      onPress={() => onAnswer(null)}
+      style={styles.clear}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   clear: { alignSelf: 'center', maxWidth: '100%', paddingHorizontal: space.md },

@@ -17,7 +17,7 @@ import { SubmitButton } from './SubmitButton';
 const CROWDED_FONT_SCALE = 1.25;
 
 interface QuestionPagerProps {
-  attempt: SittingTerms;
+  attempt: SittingTerms & { isLast: boolean };
   onSummary: () => void;
 }
 
@@ -27,34 +27,36 @@ export function QuestionPager({
   onSummary,
 }: QuestionPagerProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
-  const { sittings } = useAccount();
+  const { sittings, attempts } = useAccount();
   const { fontScale } = useWindowDimensions();
   const { id } = attempt;
-  const position = useSitting(id, sitting => sitting.position) ?? 0;
+  const isFirst = useSitting(id, sitting => sitting.position === 0);
+  // Read at the tap, so that turning a page does not redraw these buttons.
+  const turn = (step: number): void =>
+    sittings.goTo(id, (attempts.find(id)?.position ?? 0) + step);
 
   const previous = {
     label: t('previous'),
     icon: ChevronLeft,
-    disabled: position === 0,
-    onPress: (): void => sittings.goTo(id, position - 1),
+    disabled: isFirst,
+    onPress: (): void => turn(-1),
   };
-  const onward =
-    position < attempt.questionIds.length - 1 ? (
-      <Button
-        label={t('next')}
-        trailingIcon={ChevronRight}
-        onPress={() => sittings.goTo(id, position + 1)}
-      />
-    ) : attempt.kind === 'simulation' ? (
-      <Button
-        label={t('summary.title')}
-        variant="accent"
-        icon={LayoutGrid}
-        onPress={onSummary}
-      />
-    ) : (
-      <SubmitButton attempt={attempt} variant="accent" icon={Check} />
-    );
+  const onward = !attempt.isLast ? (
+    <Button
+      label={t('next')}
+      trailingIcon={ChevronRight}
+      onPress={() => turn(1)}
+    />
+  ) : attempt.kind === 'simulation' ? (
+    <Button
+      label={t('summary.title')}
+      variant="accent"
+      icon={LayoutGrid}
+      onPress={onSummary}
+    />
+  ) : (
+    <SubmitButton attempt={attempt} variant="accent" icon={Check} />
+  );
 
   return fontScale < CROWDED_FONT_SCALE ? (
     <ButtonRow>

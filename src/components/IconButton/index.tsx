@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, TOUCH_TARGET, type Tint, type Tone } from '../../theme';
 import { Icon } from '../Icon';
@@ -17,7 +17,7 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
   filled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   disc,
@@ -40,7 +40,7 @@ export function IconButton({
       )}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

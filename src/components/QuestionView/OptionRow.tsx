@@ -121,8 +121,13 @@ export const OptionRow = memo(function OptionRow({
       >
         {content}
       </Tappable>
-      {strike && (
-        <StrikeButton option={option} struck={struck} onStrike={strike} />
+      {onStrike && (
+        <StrikeButton
+          option={option}
+          struck={struck}
+          hidden={!strike}
+          onStrike={onStrike}
+        />
       )}
     </View>
   );
@@ -131,15 +136,19 @@ export const OptionRow = memo(function OptionRow({
 interface StrikeButtonProps {
   option: number;
   struck: boolean;
+  /** Cheaper than building it again for the next question. */
+  hidden: boolean;
   onStrike: (option: number) => void;
 }
 
 const StrikeButton = memo(function StrikeButton({
   option,
   struck,
+  hidden,
   onStrike,
 }: StrikeButtonProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <IconButton
       role="checkbox"
@@ -149,7 +158,7 @@ const StrikeButton = memo(function StrikeButton({
       size={16}
       tone="quiet"
       onPress={() => onStrike(option)}
-      style={useStyles().margin}
+      style={[styles.margin, hidden && styles.hidden]}
     />
   );
 });
@@ -178,6 +187,7 @@ const useStyles = paletteStyles(palette => {
     key: right,
     wrong: { borderColor: palette.wrong, backgroundColor: palette.wrongSoft },
     texts: { flex: 1 },
+    hidden: { display: 'none' },
     struckText: { textDecorationLine: 'line-through' },
     margin: {
       position: 'absolute',
