@@ -51,8 +51,13 @@ function replaceSitting(
         attempts.find(attemptIdOf(route) ?? '')?.kind !== 'practice',
     );
   if (ended) {
+    const top = state.routes.at(-1);
     const params = { attemptId: ended.id };
-    routes.push({ key: `Result-${ended.id}`, name: 'Result', params });
+    routes.push(
+      top?.name === 'Result' && attemptIdOf(top) === ended.id
+        ? top
+        : { key: `Result-${ended.id}`, name: 'Result', params },
+    );
   }
   navigator.dispatch({
     ...CommonActions.reset({ ...state, index: routes.length - 1, routes }),
@@ -71,6 +76,11 @@ export function useSittingExit(navigator: Navigator): void {
     async function leave(attemptId: string): Promise<void> {
       if (isLeaving) return;
       isLeaving = true;
+      if (attempts.find(attemptId) && openSittingId(navigator)) {
+        // The score is drawn first. Only the sitting's removal must wait for its modals.
+        navigator.dispatch(StackActions.push('Result', { attemptId }));
+        await new Promise<void>(resolve => clock.schedule(resolve, 0));
+      }
       await closeModals(clock);
       isLeaving = false;
       if (!navigator.isReady()) return;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { breakdownOf, coversAttempt } from '../../../core/analysis/breakdown';
 import type { Attempt } from '../../../core/records/attempt';
@@ -7,6 +7,7 @@ import { allLoaded } from '../../hooks/queries/loadState';
 import { useQuestionIndex } from '../../hooks/queries/useQuestionIndex';
 import { useSubjects } from '../../hooks/queries/useSubjects';
 import type { SignedInNavigation } from '../../navigation/routes';
+import { whenNoModalShows } from '../../store/modals';
 import { Deferred } from '../Deferred';
 import { NotReady } from '../NotReady';
 import { SectionTitle } from '../SectionTitle';
@@ -15,6 +16,15 @@ import { ScoreCard } from './ScoreCard';
 import { SubjectScores } from './SubjectScores';
 import { TimeRanOut } from './TimeRanOut';
 import { WeakestSubjects } from './WeakestSubjects';
+
+/** Drawn any sooner, its content would hold up the confirmation that is sliding away. */
+function AfterModals({ children }: { children: ReactNode }): ReactNode {
+  const [isClear, setClear] = useState(false);
+  useEffect(() => {
+    void whenNoModalShows().then(() => setClear(true));
+  }, []);
+  return isClear && <Deferred>{children}</Deferred>;
+}
 
 /** The score needs only the attempt, so it shows before anything else is read. */
 export function ResultReport({ attempt }: { attempt: Attempt }): ReactElement {
@@ -37,14 +47,14 @@ export function ResultReport({ attempt }: { attempt: Attempt }): ReactElement {
         <TimeRanOut attempt={attempt} onDeleted={() => navigation.goBack()} />
       )}
       {hasAllKeys && load.status === 'ready' ? (
-        <Deferred>
+        <AfterModals>
           <SectionTitle title={t('result.weakest.title')} />
           <WeakestSubjects kind={attempt.kind} breakdown={breakdown} />
           <Deferred>
             <ExamTechnique attempt={attempt} index={index} />
             <SubjectScores breakdown={breakdown} onOpen={openReview} />
           </Deferred>
-        </Deferred>
+        </AfterModals>
       ) : (
         <NotReady {...load} />
       )}
