@@ -30,7 +30,13 @@ export function SittingPage({
   const [bannerRoom, setBannerRoom] = useState(0);
   return (
     <PageBannerContext value={null}>
-      <Page plain scroll={false} topBar={topBar} footer={footer}>
+      <Page
+        plain
+        scroll={false}
+        avoidKeyboard={false}
+        topBar={topBar}
+        footer={footer}
+      >
         <ScrollView
           ref={scrollRef}
           tabIndex={0}

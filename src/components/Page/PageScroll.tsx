@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   RefreshControl,
+  ScrollView,
   StyleSheet,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -23,6 +25,7 @@ export interface ScrollOptions {
 }
 
 interface PageScrollProps extends ScrollOptions {
+  avoidKeyboard: boolean;
   footerHeight: number;
   children: ReactNode;
 }
@@ -32,30 +35,33 @@ export function PageScroll({
   onRefresh,
   refreshing = false,
   contentStyle,
+  avoidKeyboard,
   footerHeight,
   children,
 }: PageScrollProps): ReactElement {
   const palette = usePalette();
   const padding = useContentPadding();
-  return (
+  const scrolling: ScrollViewProps = {
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={onRefresh}
+        tintColor={palette.text}
+      />
+    ),
+    contentContainerStyle: [styles.content, padding, contentStyle],
+    children,
+  };
+  return avoidKeyboard ? (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      tabIndex={0}
       bottomOffset={footerHeight + FIELD_FOOT}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={onRefresh}
-            tintColor={palette.text}
-          />
-        )
-      }
-      contentContainerStyle={[styles.content, padding, contentStyle]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+      {...scrolling}
+    />
+  ) : (
+    <ScrollView ref={scrollRef} {...scrolling} />
   );
 }
 

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paletteStyles, readableColumn, space, usePalette } from '../../theme';
@@ -22,6 +22,8 @@ interface PageProps extends ScrollOptions {
   plain?: boolean;
   /** Off when the content is a PageList, or scrolls in some other way. */
   scroll?: boolean;
+  /** Off for a page with nothing to type in, which then opens sooner. */
+  avoidKeyboard?: boolean;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function Page({
   footer,
   plain,
   scroll = true,
+  avoidKeyboard = true,
   children,
   ...scrollOptions
 }: PageProps): ReactElement {
@@ -41,6 +44,19 @@ export function Page({
   const isTab = tabBarHeight !== undefined;
   const covered = tabBarHeight ?? insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const measureFooter = (event: LayoutChangeEvent): void =>
+    setFooterHeight(event.nativeEvent.layout.height);
+  const foot = !!footer && (
+    <View style={[!isTab && styles.footer, { paddingBottom: covered }]}>
+      {isTab && <FootFade above />}
+      <View
+        onLayout={avoidKeyboard ? measureFooter : undefined}
+        style={styles.footerContent}
+      >
+        {footer}
+      </View>
+    </View>
+  );
   return (
     <View
       role="main"
@@ -65,6 +81,7 @@ export function Page({
       <CoveredHeightContext value={footer ? 0 : covered}>
         {scroll ? (
           <PageScroll
+            avoidKeyboard={avoidKeyboard}
             footerHeight={footer ? footerHeight : 0}
             {...scrollOptions}
           >
@@ -76,20 +93,12 @@ export function Page({
           </View>
         )}
       </CoveredHeightContext>
-      {!!footer && (
+      {foot && avoidKeyboard ? (
         <KeyboardStickyView offset={{ opened: covered }}>
-          <View style={[!isTab && styles.footer, { paddingBottom: covered }]}>
-            {isTab && <FootFade above />}
-            <View
-              onLayout={event =>
-                setFooterHeight(event.nativeEvent.layout.height)
-              }
-              style={styles.footerContent}
-            >
-              {footer}
-            </View>
-          </View>
+          {foot}
         </KeyboardStickyView>
+      ) : (
+        foot
       )}
     </View>
   );

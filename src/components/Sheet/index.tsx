@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -47,7 +47,14 @@ interface SheetProps extends SheetControls {
   children: ReactNode;
 }
 
-export function Sheet({
+/** Until it is first opened, it costs its screen nothing. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const [wasOpened, setOpened] = useState(props.visible);
+  if (props.visible && !wasOpened) setOpened(true);
+  return wasOpened ? <SlidingSheet {...props} /> : null;
+}
+
+function SlidingSheet({
   visible,
   title,
   onClose,

@@ -41,7 +41,7 @@ export function TopBar({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   // Equal sides centre the title, but a long one must stop short of the actions.
-  const [actionsWidth, setActionsWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(TOUCH_TARGET);
   const isLarge = variant === 'large';
   const start = onBack ? (
     <IconButton
@@ -78,15 +78,15 @@ export function TopBar({
           ))}
         <View
           style={
-            !isLarge && [
-              styles.side,
-              styles.end,
-              { minWidth: Math.max(actionsWidth, TOUCH_TARGET) },
-            ]
+            !isLarge && [styles.side, styles.end, { minWidth: actionsWidth }]
           }
         >
           <View
-            onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+            onLayout={event =>
+              setActionsWidth(
+                Math.max(event.nativeEvent.layout.width, TOUCH_TARGET),
+              )
+            }
             style={styles.actions}
           >
             {actions}

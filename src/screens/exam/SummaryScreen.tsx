@@ -38,11 +38,10 @@ export function SummaryScreen({
   }));
   useAttention({ attemptId, onQuestion: false });
 
-  // Unlike going back, a second tap on this cannot go on to leave the sitting.
-  const carryOn = useCallback(
-    () => navigation.popTo('Sitting', { attemptId }),
-    [navigation, attemptId],
-  );
+  const carryOn = useCallback(() => {
+    // A second tap must not go on to leave the sitting.
+    if (navigation.isFocused()) navigation.goBack();
+  }, [navigation]);
   const open = useCallback(
     (position: number) => {
       sittings.goTo(attemptId, position);

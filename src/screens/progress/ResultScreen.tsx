@@ -25,6 +25,7 @@ export function ResultScreen({
 
   return (
     <Page
+      avoidKeyboard={false}
       topBar={<TopBar title={t('title')} onBack={navigation.goBack} />}
       footer={
         attempt && (
