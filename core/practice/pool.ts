@@ -21,12 +21,16 @@ export interface PoolOwner {
 export function practicePool(
   index: QuestionIndex,
   { enrolled, stats, favorites, sealed }: PoolOwner,
+  subjectId?: string,
 ): IndexEntry[] {
-  return [...index.values()].filter(
-    entry =>
-      (isInBank(entry, enrolled) ||
-        stats.has(entry.id) ||
-        favorites.has(entry.id)) &&
-      !sealed.has(entry.id),
-  );
+  const pool: IndexEntry[] = [];
+  index.forEach((entry, id) => {
+    if (
+      (subjectId === undefined || entry.subjectId === subjectId) &&
+      (isInBank(entry, enrolled) || stats.has(id) || favorites.has(id)) &&
+      !sealed.has(id)
+    )
+      pool.push(entry);
+  });
+  return pool;
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -7,13 +7,9 @@ import {
   steppedCount,
   typedCountSchema,
 } from '../../core/practice/count';
-import { poolFilterSchema, type PoolFilter } from '../../core/practice/filter';
-import { survivingScope } from '../../core/practice/scope';
 import { feedbackSchema, type Feedback } from '../../core/records/attempt';
-import type { Subject } from '../../core/records/content';
 import { useChoice } from './useChoice';
 
-const FIRST_FILTER: PoolFilter = { scope: [], source: 'all' };
 const FIRST_COUNT = 20;
 
 const countFormSchema = z.object({ count: typedCountSchema });
@@ -30,8 +26,6 @@ export interface CountField {
 }
 
 interface PracticeChoices {
-  filter: PoolFilter;
-  changeFilter(change: Partial<PoolFilter>): void;
   feedback: Feedback;
   setFeedback(feedback: Feedback): void;
   count: CountField;
@@ -68,32 +62,12 @@ function useCountField(): CountField {
   };
 }
 
-/** The builder's form, which opens as it was left. */
-export function usePracticeChoices(
-  subjects: readonly Subject[],
-): PracticeChoices {
-  const [remembered, remember] = useChoice(
-    'practiceFilter',
-    poolFilterSchema,
-    FIRST_FILTER,
-  );
+/** The builder's count and feedback, as they were left. */
+export function usePracticeChoices(): PracticeChoices {
   const [feedback, setFeedback] = useChoice<Feedback>(
     'practiceFeedback',
     feedbackSchema,
     'immediate',
   );
-  const filter = useMemo(
-    () => ({
-      ...remembered,
-      scope: survivingScope(remembered.scope, subjects),
-    }),
-    [remembered, subjects],
-  );
-  return {
-    filter,
-    changeFilter: change => remember({ ...filter, ...change }),
-    feedback,
-    setFeedback,
-    count: useCountField(),
-  };
+  return { feedback, setFeedback, count: useCountField() };
 }

@@ -9,14 +9,12 @@ export type SuggestSet = (scope: SetScope) => PracticePlan | null;
 
 /** One for a screen, however many sets it offers: the pool is sifted once a subject. */
 export function useSuggestedSets(): SuggestSet {
-  const { pool, stats, status } = usePracticePool();
+  const { supplyOf, stats, status } = usePracticePool();
   return useMemo(() => {
     const pools = new Map<string, IndexEntry[]>();
     return ({ subjectId, topicId }) => {
       if (status === 'loading') return null;
-      const subjectPool =
-        pools.get(subjectId) ??
-        pool.filter(entry => entry.subjectId === subjectId);
+      const subjectPool = pools.get(subjectId) ?? supplyOf(subjectId).pool;
       pools.set(subjectId, subjectPool);
       return {
         questionIds: suggestedSet(subjectPool, stats, { subjectId, topicId }),
@@ -28,5 +26,5 @@ export function useSuggestedSets(): SuggestSet {
         feedback: 'immediate',
       };
     };
-  }, [pool, stats, status]);
+  }, [supplyOf, stats, status]);
 }

@@ -3,19 +3,28 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
+import {
+  chosenTopics,
+  toggleSubject,
+  toggleTopic,
+  type Scope,
+} from '../../../core/practice/scope';
 import type { Subject, Topic } from '../../../core/records/content';
 import { space, TOUCH_TARGET } from '../../theme';
 import { CheckRow } from '../ChoiceRow';
 import { IconButton } from '../IconButton';
 
+/** What is ticked while the sheet is open. */
+export type ScopeDraft = StoreApi<{ scope: Scope }>;
+
 interface CheckProps {
   subject: Subject;
   questions: number;
-  onToggle: (subject: Subject, topic?: Topic) => void;
+  draft: ScopeDraft;
 }
 
 interface SubjectCheckProps extends CheckProps {
-  chosenTopics: 'all' | number;
   /** Undefined during a search, which decides by itself which topics show. */
   isOpen: boolean | undefined;
   onToggleOpen: (subjectId: string) => void;
@@ -23,19 +32,21 @@ interface SubjectCheckProps extends CheckProps {
 
 interface TopicCheckProps extends CheckProps {
   topic: Topic;
-  checked: boolean;
 }
 
 export const SubjectCheck = memo(function SubjectCheck({
   subject,
   questions,
-  chosenTopics,
+  draft,
   isOpen,
-  onToggle,
   onToggleOpen,
 }: SubjectCheckProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
-  const count = chosenTopics === 'all' ? 0 : chosenTopics;
+  const chosen = useStore(draft, ({ scope }) => {
+    const topics = chosenTopics(scope, subject);
+    return topics === 'all' ? topics : topics.length;
+  });
+  const count = chosen === 'all' ? 0 : chosen;
   const total = subject.topics.length;
   return (
     <View style={styles.subject}>
@@ -43,8 +54,12 @@ export const SubjectCheck = memo(function SubjectCheck({
         label={subject.name}
         detail={count > 0 ? t('someTopics', { count, total }) : undefined}
         figure={questions}
-        checked={count > 0 ? 'mixed' : chosenTopics === 'all'}
-        onPress={() => onToggle(subject)}
+        checked={count > 0 ? 'mixed' : chosen === 'all'}
+        onPress={() =>
+          draft.setState(({ scope }) => ({
+            scope: toggleSubject(scope, subject),
+          }))
+        }
         style={styles.fill}
       />
       <View style={styles.chevron}>
@@ -66,15 +81,22 @@ export const TopicCheck = memo(function TopicCheck({
   subject,
   topic,
   questions,
-  checked,
-  onToggle,
+  draft,
 }: TopicCheckProps): ReactElement {
+  const checked = useStore(draft, ({ scope }) => {
+    const topics = chosenTopics(scope, subject);
+    return topics === 'all' || topics.includes(topic.id);
+  });
   return (
     <CheckRow
       label={topic.name}
       figure={questions}
       checked={checked}
-      onPress={() => onToggle(subject, topic)}
+      onPress={() =>
+        draft.setState(({ scope }) => ({
+          scope: toggleTopic(scope, subject, topic.id),
+        }))
+      }
       style={styles.topic}
     />
   );

@@ -1,26 +1,30 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PoolFilter, TopicCounts } from '../../../core/practice/filter';
-import { chosenTopics } from '../../../core/practice/scope';
-import type { Subject, Topic } from '../../../core/records/content';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Source, TopicCounts } from '../../../core/practice/filter';
+import type { Subject } from '../../../core/records/content';
 import { useToggledSet } from '../../hooks/useToggledSet';
 import { SearchableList } from '../SearchableList';
-import { SubjectCheck, TopicCheck } from './ScopeCheck';
+import { SubjectCheck, TopicCheck, type ScopeDraft } from './ScopeCheck';
 import { scopeRowFinder, type ScopeRow } from './scopeRows';
 
-interface ScopeListProps extends PoolFilter {
-  subjects: readonly Subject[];
+export interface ScopeChoosing {
+  draft: ScopeDraft;
   byTopic: TopicCounts;
-  onToggle: (subject: Subject, topic?: Topic) => void;
+  source: Source;
+}
+
+interface ScopeListProps extends ScopeChoosing {
+  subjects: readonly Subject[];
 }
 
 /** Every subject and topic to tick, with its questions in the chosen source. */
 export function ScopeList({
   subjects,
   byTopic,
-  scope,
   source,
-  onToggle,
+  draft,
 }: ScopeListProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -30,25 +34,24 @@ export function ScopeList({
     () => findRows(query, openIds),
     [findRows, query, openIds],
   );
+  // These rows gain a line, so the list must measure them again.
+  const partlyChosen = useStore(
+    draft,
+    useShallow(({ scope }) => scope.filter(({ topics }) => topics !== 'all')),
+  );
 
   function drawRow({ subject, topic }: ScopeRow): ReactElement {
-    const chosen = chosenTopics(scope, subject);
     const counts = byTopic.get(subject.id);
     const questions = (topic ? [topic] : subject.topics).reduce(
       (sum, { id }) => sum + (counts?.get(id)?.[source] ?? 0),
       0,
     );
-    const check = { subject, questions, onToggle };
+    const check = { subject, questions, draft };
     return topic ? (
-      <TopicCheck
-        {...check}
-        topic={topic}
-        checked={chosen === 'all' || chosen.includes(topic.id)}
-      />
+      <TopicCheck {...check} topic={topic} />
     ) : (
       <SubjectCheck
         {...check}
-        chosenTopics={chosen === 'all' ? chosen : chosen.length}
         isOpen={query.trim() ? undefined : openIds.has(subject.id)}
         onToggleOpen={toggleOpen}
       />
@@ -61,6 +64,7 @@ export function ScopeList({
       query={query}
       onChangeQuery={setQuery}
       data={rows}
+      extraData={partlyChosen}
       keyExtractor={({ subject, topic }) => `${subject.id}/${topic?.id ?? ''}`}
       getItemType={({ topic }) => (topic ? 'topic' : 'subject')}
       renderItem={({ item }) => drawRow(item)}

@@ -1,21 +1,18 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore, useStore } from 'zustand';
 import {
   countBySource,
   type PoolFilter,
   type TopicCounts,
 } from '../../../core/practice/filter';
-import {
-  toggleSubject,
-  toggleTopic,
-  type Scope,
-} from '../../../core/practice/scope';
-import type { Subject, Topic } from '../../../core/records/content';
+import type { Scope } from '../../../core/practice/scope';
+import type { Subject } from '../../../core/records/content';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Sheet, type SheetControls } from '../Sheet';
 import { AvailableCount } from './AvailableCount';
-import { ScopeList } from './ScopeList';
+import { ScopeList, type ScopeChoosing } from './ScopeList';
 
 export interface ScopeProps {
   subjects: readonly Subject[];
@@ -28,26 +25,20 @@ export interface ScopeProps {
 export function ScopeSheet({
   subjects,
   byTopic,
-  filter,
+  filter: { scope, source },
   onChange,
   onClose,
   ...sheet
 }: ScopeProps & SheetControls): ReactElement {
-  const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
-  const [draft, setDraft] = useState<Scope>();
-  const scope = draft ?? filter.scope;
-  const toggle = useCallback(
-    (subject: Subject, topic?: Topic) =>
-      setDraft((before = filter.scope) =>
-        topic
-          ? toggleTopic(before, subject, topic.id)
-          : toggleSubject(before, subject),
-      ),
-    [filter.scope],
-  );
+  // In a store, a tick redraws its row and the count, but not the sheet.
+  const [draft] = useState(() => createStore(() => ({ scope })));
+  useEffect(() => {
+    if (!sheet.visible) draft.setState({ scope });
+  }, [draft, scope, sheet.visible]);
+  const choosing: ScopeChoosing = { draft, byTopic, source };
 
   function close(): void {
-    onChange(scope);
+    onChange(draft.getState().scope);
     onClose();
   }
 
@@ -56,31 +47,38 @@ export function ScopeSheet({
       {...sheet}
       scroll={false}
       onClose={close}
-      onClosed={() => setDraft(undefined)}
-      footer={
-        <>
-          <AvailableCount
-            count={countBySource(byTopic, scope)[filter.source]}
-          />
-          <ButtonRow>
-            <Button
-              variant="outline"
-              label={t('clear')}
-              disabled={scope.length === 0}
-              onPress={() => setDraft([])}
-            />
-            <Button label={t('done')} onPress={close} />
-          </ButtonRow>
-        </>
-      }
+      onClosed={() => draft.setState({ scope })}
+      footer={<ScopeFooter {...choosing} onDone={close} />}
     >
-      <ScopeList
-        subjects={subjects}
-        byTopic={byTopic}
-        scope={scope}
-        source={filter.source}
-        onToggle={toggle}
-      />
+      <ScopeList {...choosing} subjects={subjects} />
     </Sheet>
+  );
+}
+
+interface ScopeFooterProps extends ScopeChoosing {
+  onDone: () => void;
+}
+
+function ScopeFooter({
+  draft,
+  byTopic,
+  source,
+  onDone,
+}: ScopeFooterProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
+  const { scope } = useStore(draft);
+  return (
+    <>
+      <AvailableCount count={countBySource(byTopic, scope)[source]} />
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t('clear')}
+          disabled={scope.length === 0}
+          onPress={() => draft.setState({ scope: [] })}
+        />
+        <Button label={t('done')} onPress={onDone} />
+      </ButtonRow>
+    </>
   );
 }

@@ -1,32 +1,38 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Shortage } from '../../../core/practice/filter';
+import { countBySource, recordedFilter } from '../../../core/practice/filter';
+import type { Feedback } from '../../../core/records/attempt';
+import type { Subject } from '../../../core/records/content';
+import { usePracticeFilter } from '../../hooks/usePracticeFilter';
+import type { PracticeOffer } from '../../hooks/usePracticeOffer';
+import { useStartPractice } from '../../hooks/useStartPractice';
 import { MAX_LARGE_FONT_SCALE } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { AvailableCount } from './AvailableCount';
 
 interface StartBarProps {
-  available: number;
+  subjects: readonly Subject[];
+  offer: PracticeOffer;
   /** Undefined while what is typed is not a count. */
   requested: number | undefined;
-  shortage: Shortage | null;
-  busy: boolean;
-  onStart: (count: number) => void;
+  feedback: Feedback;
 }
 
 export function StartBar({
-  available,
+  subjects,
+  offer,
   requested = 0,
-  shortage,
-  busy,
-  onStart,
+  feedback,
 }: StartBarProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'practice' });
+  const [filter] = usePracticeFilter(subjects);
+  const { startPractice, starting } = useStartPractice();
+  const available = countBySource(offer.byTopic, filter.scope)[filter.source];
   const count = Math.min(requested, available);
   return (
     <>
-      {shortage ? (
+      {available === 0 ? (
         <AppText
           aria-live="polite"
           variant="label"
@@ -34,7 +40,7 @@ export function StartBar({
           align="center"
           maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
         >
-          {t(`shortage.${shortage}`)}
+          {t(`shortage.${offer.shortageUnder(filter)}`)}
         </AppText>
       ) : (
         <AvailableCount count={available} />
@@ -42,8 +48,14 @@ export function StartBar({
       <Button
         label={count > 0 ? t('startWith', { count }) : t('start')}
         disabled={count === 0}
-        busy={busy}
-        onPress={() => onStart(count)}
+        busy={starting}
+        onPress={() =>
+          startPractice({
+            questionIds: offer.draw(filter, count),
+            filter: recordedFilter(filter),
+            feedback,
+          })
+        }
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { QuestionStats } from '../../../core/analysis/questionStats';
 import { practicePool, sealedQuestionIds } from '../../../core/practice/pool';
@@ -11,12 +11,17 @@ import { useProfile } from './useProfile';
 import { useQuestionIndex } from './useQuestionIndex';
 import { useQuestionStats } from './useQuestionStats';
 
-/** The questions that a practice can start with now; offline, those on the device. */
-export function usePracticePool(): LoadState & {
+interface Supply {
   pool: IndexEntry[];
   /** What the pool lacks because the phone is offline. */
   notOnDevice: IndexEntry[];
-  /** What it lacks because a simulation is running. */
+}
+
+/** The questions that a practice can start with now; offline, those on the device. */
+export function usePracticePool(): LoadState & {
+  /** Of one subject, or of all. Each call goes through the index. */
+  supplyOf: (subjectId?: string) => Supply;
+  /** What the pool lacks because a simulation is running. */
   sealed: IndexEntry[];
   stats: QuestionStats;
 } {
@@ -33,18 +38,21 @@ export function usePracticePool(): LoadState & {
   const isOnDevice = useStoreOnShow(account.texts.store, texts =>
     online ? null : texts.isOnDevice,
   );
-  const supply = useMemo(() => {
-    const sealed = new Set(sealedIds);
-    const all = practicePool(index, { enrolled, stats, favorites, sealed });
-    if (!isOnDevice) return { pool: all, notOnDevice: [] };
-    return {
-      pool: all.filter(entry => isOnDevice(entry.id)),
-      notOnDevice: all.filter(entry => !isOnDevice(entry.id)),
-    };
-  }, [index, enrolled, stats, favorites, sealedIds, isOnDevice]);
+  const supplyOf = useCallback(
+    (subjectId?: string): Supply => {
+      const owner = { enrolled, stats, favorites, sealed: new Set(sealedIds) };
+      const all = practicePool(index, owner, subjectId);
+      if (!isOnDevice) return { pool: all, notOnDevice: [] };
+      return {
+        pool: all.filter(entry => isOnDevice(entry.id)),
+        notOnDevice: all.filter(entry => !isOnDevice(entry.id)),
+      };
+    },
+    [index, enrolled, stats, favorites, sealedIds, isOnDevice],
+  );
   const sealedEntries = useMemo(
     () => sealedIds.flatMap(id => index.get(id) ?? []),
     [sealedIds, index],
   );
-  return { ...supply, sealed: sealedEntries, stats, ...state };
+  return { supplyOf, sealed: sealedEntries, stats, ...state };
 }

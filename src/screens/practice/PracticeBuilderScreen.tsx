@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recordedFilter } from '../../../core/practice/filter';
 import { AppText } from '../../components/AppText';
 import { Page } from '../../components/Page';
 import { BuilderTopBar } from '../../components/Practice/BuilderTopBar';
 import { CountCard } from '../../components/Practice/CountCard';
 import { FeedbackCard } from '../../components/Practice/FeedbackCard';
+import { FilterCards } from '../../components/Practice/FilterCards';
 import { OpenPractices } from '../../components/Practice/OpenPractices';
-import { ScopeCard } from '../../components/Practice/ScopeCard';
-import { SourceTiles } from '../../components/Practice/SourceTiles';
 import { StartBar } from '../../components/Practice/StartBar';
 import { NotReady } from '../../components/NotReady';
 import { SkeletonCard } from '../../components/Skeleton';
@@ -18,16 +16,13 @@ import { usePracticeChoices } from '../../hooks/usePracticeChoices';
 import { usePracticeOffer } from '../../hooks/usePracticeOffer';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useIsOnline } from '../../hooks/useRuntime';
-import { useStartPractice } from '../../hooks/useStartPractice';
 
 export function PracticeBuilderScreen(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const syllabus = useSubjects();
-  const { filter, changeFilter, feedback, setFeedback, count } =
-    usePracticeChoices(syllabus.subjects);
-  const offer = usePracticeOffer(filter);
-  const { startPractice, starting } = useStartPractice();
+  const { feedback, setFeedback, count } = usePracticeChoices();
+  const offer = usePracticeOffer();
   const state = allLoaded(syllabus, offer);
   const isReady = state.status === 'ready';
 
@@ -38,17 +33,10 @@ export function PracticeBuilderScreen(): ReactElement {
       footer={
         isReady && (
           <StartBar
-            available={offer.bySource[filter.source]}
+            subjects={syllabus.subjects}
+            offer={offer}
             requested={count.value}
-            shortage={offer.shortage}
-            busy={starting}
-            onStart={size =>
-              startPractice({
-                questionIds: offer.draw(size),
-                filter: recordedFilter(filter),
-                feedback,
-              })
-            }
+            feedback={feedback}
           />
         )
       }
@@ -59,18 +47,7 @@ export function PracticeBuilderScreen(): ReactElement {
           {!isOnline && (
             <AppText variant="small">{t('practice.offline')}</AppText>
           )}
-          <ScopeCard
-            subjects={syllabus.subjects}
-            byTopic={offer.byTopic}
-            filter={filter}
-
-            onChange={scope => changeFilter({ scope })}
-          />
-          <SourceTiles
-            counts={offer.bySource}
-            value={filter.source}
-            onChange={source => changeFilter({ source })}
-          />
+          <FilterCards subjects={syllabus.subjects} byTopic={offer.byTopic} />
           <CountCard count={count} />
           <FeedbackCard value={feedback} onChange={setFeedback} />
         </>
