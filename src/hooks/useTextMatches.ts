@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { narrows, type Terms } from '../../core/search/matching';
 import { scanTexts, type TextQuery } from '../store/textScan';
@@ -38,7 +38,8 @@ export function useTextMatches(query: TextQuery): TextMatches {
   const [failed, setFailed] = useState(false);
   const lastWhole = useRef<Finding & { library: typeof library }>(undefined);
 
-  useEffect(() => {
+  // Before paint, so that a letter and its first matches share one frame.
+  useLayoutEffect(() => {
     if (!onShow || failed) return;
     const last = lastWhole.current;
     const { terms } = query;

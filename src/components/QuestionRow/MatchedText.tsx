@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { OPTION_LETTERS, type Question } from '../../../core/records/content';
@@ -7,24 +7,23 @@ import {
   snippetOf,
   type TextRun,
 } from '../../../core/search/highlight';
-import type { Terms } from '../../../core/search/matching';
 import { fonts, paletteStyles, space } from '../../theme';
 import { AppText } from '../AppText';
+import { TermsContext } from './TermsContext';
 
 interface MatchedTextProps {
   question: Question;
-  terms?: Terms;
   sealed: boolean;
 }
 
 /** The stem in a few lines, and the option or commentary where a search matched. */
 export function MatchedText({
   question,
-  terms = [],
   sealed,
 }: MatchedTextProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const terms = use(TermsContext);
   const snippet = snippetOf(question, terms, sealed);
   const lines = (runs: TextRun[]): ReactElement => (
     <AppText variant="readingSmall" numberOfLines={3}>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QuestionStat } from '../../../core/records/attempt';
 import type { Question } from '../../../core/records/content';
-import type { Terms } from '../../../core/search/matching';
 import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
 import type { SignedInNavigation } from '../../navigation/routes';
 import { space } from '../../theme';
@@ -25,7 +24,6 @@ interface QuestionRowProps {
   stat: QuestionStat | undefined;
   /** One more line about its results. */
   note?: string;
-  terms?: Terms;
   /** Under the note, and withheld with it while the question is sealed. */
   children?: ReactNode;
 }
@@ -36,7 +34,6 @@ export const QuestionRow = memo(function QuestionRow({
   question,
   stat,
   note,
-  terms,
   children,
 }: QuestionRowProps): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +48,7 @@ export const QuestionRow = memo(function QuestionRow({
         {question ? (
           <>
             <TopicLine question={question} style={styles.besideStar} />
-            <MatchedText question={question} terms={terms} sealed={sealed} />
+            <MatchedText question={question} sealed={sealed} />
           </>
         ) : (
           <AppText variant="small" tone="quiet" style={styles.besideStar}>

@@ -10,11 +10,11 @@ import {
 } from 'react';
 import { useStore } from 'zustand';
 import type { QuestionStat } from '../../../core/records/attempt';
-import type { Terms } from '../../../core/search/matching';
 import type { QuestionSearch } from '../../hooks/queries/useQuestionSearch';
 import { useAccount } from '../../hooks/useAccount';
 import { PageList } from '../PageList';
 import { QuestionRow } from '../QuestionRow';
+import { TermsContext } from '../QuestionRow/TermsContext';
 import { SkeletonCard } from '../Skeleton';
 
 /** The list lays out every row that it is given, so it gets them as it scrolls. */
@@ -25,10 +25,10 @@ interface SearchResultsProps extends Pick<
   'ids' | 'terms' | 'stats'
 > {
   header: ReactElement;
-  whenEmpty: ReactElement;
+  whenEmpty: ReactElement | null;
 }
 
-export function SearchResults({
+export const SearchResults = memo(function SearchResults({
   ids,
   terms,
   stats,
@@ -37,6 +37,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const { texts } = useAccount();
   const list = useRef<FlashListRef<string>>(null);
+  const [hasMoved, setMoved] = useState(false);
   const words = terms.join(' ');
   const [scrolled, setScrolled] = useState({ words, rows: ROWS_PER_PAGE });
   const rows = scrolled.words === words ? scrolled.rows : ROWS_PER_PAGE;
@@ -50,32 +51,36 @@ export function SearchResults({
   );
   const drawRow = useCallback(
     ({ item }: { item: string }) => (
-      <FoundRow questionId={item} stat={stats.get(item)} terms={terms} />
+      <FoundRow questionId={item} stat={stats.get(item)} />
     ),
-    [stats, terms],
+    [stats],
   );
 
   return (
-    <PageList
-      ref={list}
-      data={shown}
-      keyExtractor={id => id}
-      renderItem={drawRow}
-      keyboardDismissMode="on-drag"
-      onEndReached={() =>
-        setScrolled({ words, rows: shown.length + ROWS_PER_PAGE })
-      }
-      onEndReachedThreshold={2}
-      ListHeaderComponent={header}
-      ListEmptyComponent={whenEmpty}
-    />
+    <TermsContext value={terms}>
+      <PageList
+        ref={list}
+        data={shown}
+        keyExtractor={id => id}
+        renderItem={drawRow}
+        keyboardDismissMode="on-drag"
+        onScroll={() => setMoved(true)}
+        // Rows past the screen would be redrawn, unseen, for every letter.
+        {...(!hasMoved && { drawDistance: 0 })}
+        onEndReached={() =>
+          setScrolled({ words, rows: shown.length + ROWS_PER_PAGE })
+        }
+        onEndReachedThreshold={2}
+        ListHeaderComponent={header}
+        ListEmptyComponent={whenEmpty}
+      />
+    </TermsContext>
   );
-}
+});
 
 interface FoundRowProps {
   questionId: string;
   stat: QuestionStat | undefined;
-  terms: Terms;
 }
 
 const FoundRow = memo(function FoundRow(props: FoundRowProps): ReactElement {

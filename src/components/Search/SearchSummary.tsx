@@ -1,7 +1,15 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useState,
+  type Context,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,26 +27,32 @@ import { StatusStrip } from '../StatusStrip';
 import { WrapRow } from '../WrapRow';
 import { SaveFilterSheet } from './SaveFilterSheet';
 
-interface SearchSummaryProps {
+interface SearchState {
   filter: SearchFilter;
   /** Null while the search is under way. */
   found: number | null;
-  onClear: () => void;
 }
+
+/** Goes past the list, which would measure itself again for each new header. */
+export const SearchStateContext: Context<SearchState> =
+  createContext<SearchState>({ filter: NO_FILTER, found: null });
 
 /** How many were found, what the search cannot see yet, and what to do with the filter. */
 export function SearchSummary({
-  filter,
-  found,
   onClear,
-}: SearchSummaryProps): ReactElement {
+}: {
+  onClear: () => void;
+}): ReactElement {
+  const { filter, found } = use(SearchStateContext);
   const { t } = useTranslation('translation', { keyPrefix: 'search' });
   const missing = useStore(
     useAccount().sync.backfill.store,
     state => state.missing,
   );
   const [saved] = useSavedFilters();
-  const [saving, setSaving] = useState(false);
+  // Undefined until it is first asked for, so that typing does not redraw its form.
+  const [saving, setSaving] = useState<boolean>();
+  const askToSave = useCallback(() => setSaving(true), []);
   const filtered = !isSameFilter(filter, NO_FILTER);
   const savedAs = saved.find(other => isSameFilter(other.filter, filter));
   const count = found === null ? t('searching') : t('found', { count: found });
@@ -59,31 +73,51 @@ export function SearchSummary({
         >
           {savedAs ? `${savedAs.name} · ${count}` : count}
         </AppText>
-        {filtered && !savedAs && (
-          <Button
-            variant="text"
-            icon={BookmarkPlus}
-            label={t('saved.save')}
-            onPress={() => setSaving(true)}
-          />
-        )}
         {filtered && (
-          <Button
-            variant="text"
-            icon={X}
-            label={t('clear')}
-            onPress={onClear}
+          <FilterActions
+            isSaved={!!savedAs}
+            onSave={askToSave}
+            onClear={onClear}
           />
         )}
       </WrapRow>
-      <SaveFilterSheet
-        filter={filter}
-        visible={saving}
-        onClose={() => setSaving(false)}
-      />
+      {saving !== undefined && (
+        <SaveFilterSheet
+          filter={filter}
+          visible={saving}
+          onClose={() => setSaving(false)}
+        />
+      )}
     </>
   );
 }
+
+interface FilterActionsProps {
+  isSaved: boolean;
+  onSave: () => void;
+  onClear: () => void;
+}
+
+const FilterActions = memo(function FilterActions({
+  isSaved,
+  onSave,
+  onClear,
+}: FilterActionsProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'search' });
+  return (
+    <>
+      {!isSaved && (
+        <Button
+          variant="text"
+          icon={BookmarkPlus}
+          label={t('saved.save')}
+          onPress={onSave}
+        />
+      )}
+      <Button variant="text" icon={X} label={t('clear')} onPress={onClear} />
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import {
   Controller,
   useForm,
@@ -19,7 +19,10 @@ import { Page } from '../../components/Page';
 import { FacetChips } from '../../components/Search/FacetChips';
 import { SavedFiltersButton } from '../../components/Search/SavedFiltersButton';
 import { SearchResults } from '../../components/Search/SearchResults';
-import { SearchSummary } from '../../components/Search/SearchSummary';
+import {
+  SearchStateContext,
+  SearchSummary,
+} from '../../components/Search/SearchSummary';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonCard } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
@@ -81,8 +84,18 @@ function Findings({
   const filter: SearchFilter = { ...NO_FILTER, ...useWatch({ control }) };
   const { status, refresh, searching, nothingToSearch, ...found } =
     useQuestionSearch(filter);
-  const clear = (): void => reset(NO_FILTER);
+  const clear = useCallback(() => reset(NO_FILTER), [reset]);
   const usable = status === 'ready' && !nothingToSearch;
+  const ids = usable ? found.ids : NO_IDS;
+  const header = useMemo(
+    () => (
+      <>
+        {usable && <FacetChips control={control} setValue={setValue} />}
+        {usable && <SearchSummary onClear={clear} />}
+      </>
+    ),
+    [usable, control, setValue, clear],
+  );
 
   function whenEmpty(): ReactElement {
     if (status !== 'ready' || (usable && searching)) {
@@ -109,22 +122,15 @@ function Findings({
   }
 
   return (
-    <SearchResults
-      {...found}
-      ids={usable ? found.ids : NO_IDS}
-      whenEmpty={whenEmpty()}
-      header={
-        <>
-          {usable && <FacetChips control={control} setValue={setValue} />}
-          {usable && (
-            <SearchSummary
-              filter={filter}
-              found={searching ? null : found.ids.length}
-              onClear={clear}
-            />
-          )}
-        </>
-      }
-    />
+    <SearchStateContext
+      value={{ filter, found: searching ? null : ids.length }}
+    >
+      <SearchResults
+        {...found}
+        ids={ids}
+        header={header}
+        whenEmpty={ids.length === 0 ? whenEmpty() : null}
+      />
+    </SearchStateContext>
   );
 }
