@@ -14,14 +14,19 @@ export interface DayOfMistakes {
 }
 
 /** Leaves sealed questions out, as being listed would tell their last result. */
-function latestFirst(
+function listable(
   stats: QuestionStats,
   sealed: ReadonlySet<string>,
   isListed: (stat: QuestionStat) => boolean,
-): Moment<QuestionStat>[] {
-  const listed = [...stats.values()].filter(
-    stat => isListed(stat) && !sealed.has(stat.questionId),
-  );
+): QuestionStat[] {
+  const listed: QuestionStat[] = [];
+  stats.forEach(stat => {
+    if (isListed(stat) && !sealed.has(stat.questionId)) listed.push(stat);
+  });
+  return listed;
+}
+
+function latestFirst(listed: QuestionStat[]): Moment<QuestionStat>[] {
   return byMoment(listed, stat => stat.lastAt);
 }
 
@@ -40,9 +45,7 @@ export function mistakesByDay(
 ): DayOfMistakes[] {
   const days = new Map<Day, DayOfMistakes>();
   const moments = latestFirst(
-    stats,
-    sealed,
-    stat => stat.lastResult !== 'correct',
+    listable(stats, sealed, stat => stat.lastResult !== 'correct'),
   );
   for (const moment of moments) {
     const day = dayOf(new Date(moment.at));
@@ -61,17 +64,20 @@ export function mistakesByDay(
   return [...days.values()];
 }
 
+export function statsNeedingAttention(
+  stats: QuestionStats,
+  sealed: ReadonlySet<string>,
+): QuestionStat[] {
+  return listable(stats, sealed, stat => stat.needsAttention);
+}
+
 /** The most often missed first and, among those alike, the latest. */
 export function needingAttention(
   stats: QuestionStats,
   sealed: ReadonlySet<string>,
 ): string[] {
   const byMisses: string[][] = [];
-  for (const moment of latestFirst(
-    stats,
-    sealed,
-    stat => stat.needsAttention,
-  )) {
+  for (const moment of latestFirst(statsNeedingAttention(stats, sealed))) {
     for (const { questionId, wrong, blank } of moment.items) {
       (byMisses[wrong + blank] ??= []).push(questionId);
     }

@@ -3,7 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isWithholding, needingAttention } from '../../../core/practice/lists';
+import {
+  isWithholding,
+  statsNeedingAttention,
+} from '../../../core/practice/lists';
 import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
 import { useQuestionStats } from '../../hooks/queries/useQuestionStats';
 import { Card } from '../Card';
@@ -18,7 +21,7 @@ export function AttentionCard({
   const { stats } = useQuestionStats();
   const sealed = useSealedQuestionIds();
   const count = useMemo(
-    () => needingAttention(stats, sealed).length,
+    () => statsNeedingAttention(stats, sealed).length,
     [stats, sealed],
   );
 
