@@ -101,6 +101,7 @@ export function ProgressScreen(): ReactElement {
   return (
     <Page
       {...pull}
+      avoidKeyboard={false}
       topBar={<TopBar variant="large" title={t('title')} actions={actions} />}
     >
       {content()}
