@@ -1,4 +1,5 @@
 import { Refusal } from '../refusal';
+import { changesOf, type AnswerLog } from '../sitting/answerLog';
 
 /** How many times, and when last, an account used "Delete my data". */
 export interface Erasure {
@@ -8,6 +9,16 @@ export interface Erasure {
 
 export function recordDeleted(): Refusal {
   return new Refusal('deleted', 'This record has been deleted');
+}
+
+/** Whether deleting `current` would lose an answer that the copy shown to the user never held. */
+export function hasUnseenAnswer(current: AnswerLog, shown: AnswerLog): boolean {
+  const seen = changesOf(shown);
+  return current.answers.some(
+    (answer, position) =>
+      answer !== null &&
+      !seen.some(each => each.position === position && each.answer === answer),
+  );
 }
 
 /** Turns down what predates "Delete my data". An upload with no `dataEpoch` is judged by its date. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { attemptSchema } from '../../core/records/attempt';
 import { isRefusal, Refusal } from '../../core/refusal';
 import { backoffMs } from './backoff';
 import type { Cancel, Clock } from './deviceServices';
@@ -11,6 +12,8 @@ const writeSchema = z.object({
   kind: z.enum(['attempt', 'favorite', 'goal', 'profile']),
   id: z.string(),
   removal: z.boolean(),
+  /** For an attempt's removal, the copy that the user agreed to lose. */
+  shown: attemptSchema.optional(),
 });
 /** Names a record that changed. Its content is read when it is sent. */
 export type Write = z.infer<typeof writeSchema>;

@@ -1,10 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { hasUnseenAnswer } from '../../core/access/erasure';
 import { isFinished, type Attempt } from '../../core/records/attempt';
 import type { Removal } from '../../core/records/fields';
 import { withScore } from '../../core/sitting/answerSheet';
 import { mergeAttempt } from '../../core/sitting/merge';
 import type { Api } from '../services/api/Api';
-import type { Outbox } from '../services/outbox';
+import type { Outbox, Write } from '../services/outbox';
 import type { AttemptChange, AttemptsStore } from './attempts';
 import type { QuestionTexts } from './questionTexts';
 import type { Synced } from './syncedCollection';
@@ -53,6 +54,17 @@ export function createAttemptSync(
     return [id, null];
   }
 
+  /** An attempt deleted here comes back only for answers that the user had not seen. */
+  function changesToDeleted(
+    remote: Attempt,
+    { shown }: Write,
+  ): AttemptChange[] {
+    if (!shown || !hasUnseenAnswer(remote, shown)) return [];
+    outbox.cancel('attempt', remote.id);
+    attempts.spared.setState(true);
+    return [[remote.id, remote]];
+  }
+
   async function fetchPage(since: number): Promise<(Attempt | Removal)[]> {
     const page = await api.listAttemptChanges(since, PAGE_SIZE);
     // A sitting from another phone may run out here at once, and is then scored here.
@@ -72,20 +84,28 @@ export function createAttemptSync(
       () => fetchPage(since),
     );
     const changes = page.flatMap(change => {
-      if (changedHere.get(change.id)?.removal) return [];
-      if (!('deleted' in change))
-        return changesFrom(change, changedHere.has(change.id));
-      return attempts.find(change.id) ? [removalOf(change.id)] : [];
+      const isHere = attempts.find(change.id) !== undefined;
+      if ('deleted' in change) return isHere ? [removalOf(change.id)] : [];
+      const write = changedHere.get(change.id);
+      return write?.removal && !isHere
+        ? changesToDeleted(change, write)
+        : changesFrom(change, write !== undefined);
     });
     attempts.apply(changes);
     attempts.setCursor(page.at(-1)?.revision ?? since);
     if (page.length === PAGE_SIZE) await pull();
   }
 
+  async function sendRemoval(id: string): Promise<void> {
+    // Another phone may have carried the attempt on, and this fetch then brings it back.
+    await pull();
+    if (!attempts.find(id)) await api.deleteAttempt(id);
+  }
+
   return {
     pull,
     async send({ id, removal }) {
-      if (removal) return api.deleteAttempt(id);
+      if (removal) return sendRemoval(id);
       if (!attempts.find(id)) await attempts.loadHistory();
       const attempt = attempts.find(id);
       if (!attempt) return;

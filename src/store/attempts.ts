@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { hasUnseenAnswer } from '../../core/access/erasure';
 import { historyOf, type History } from '../../core/analysis/history';
 import { inBatches } from '../../core/inBatches';
 import {
@@ -27,6 +28,8 @@ export type AttemptChange = [id: string, attempt: Attempt | null];
 /** This phone's copy of the account's attempts. */
 export interface AttemptsStore {
   store: StoreApi<AttemptsState>;
+  /** A deletion was called off for another phone's answers, and the user has yet to take note. */
+  spared: StoreApi<boolean>;
   loadHistory(): Promise<void>;
   find(id: string): Attempt | undefined;
   /** Stores changes without sending them. */
@@ -34,7 +37,8 @@ export interface AttemptsStore {
   setCursor(cursor: number | null): void;
   /** Stores an attempt and sends it. A practice is sent only once it is finished. */
   put(attempt: Attempt): void;
-  remove(id: string): void;
+  /** Deletes an attempt, unless it has gained answers since it was shown. Tells whether it did. */
+  remove(shown: Attempt): boolean;
 }
 
 export async function openAttempts(
@@ -48,6 +52,7 @@ export async function openAttempts(
     historyLoaded: false,
     cursor: null,
   }));
+  const spared = createStore<boolean>(() => false);
   let loading: Promise<void> | undefined;
 
   async function readHistory(): Promise<void> {
@@ -123,6 +128,7 @@ export async function openAttempts(
 
   return {
     store,
+    spared,
     loadHistory: () =>
       (loading ??= readHistory().catch((error: unknown) => {
         loading = undefined;
@@ -137,9 +143,15 @@ export async function openAttempts(
         outbox.enqueue({ kind: 'attempt', id: attempt.id, removal: false });
       }
     },
-    remove(id) {
+    remove(shown) {
+      const { id } = shown;
+      if (hasUnseenAnswer(find(id) ?? shown, shown)) {
+        spared.setState(true);
+        return false;
+      }
       apply([[id, null]]);
-      outbox.enqueue({ kind: 'attempt', id, removal: true });
+      outbox.enqueue({ kind: 'attempt', id, removal: true, shown });
+      return true;
     },
   };
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { changesOf } from '../../core/sitting/answerLog';
 import { MINUTE } from '../support/time';
 import { CANDIDATE, openSchool } from './school';
 
@@ -47,32 +48,98 @@ const scenario = fc.array(
   { minLength: 10, maxLength: 50, size: 'max' },
 );
 
+const holds = (changes, { position, option, stamp }) =>
+  changes.some(
+    each =>
+      each.position === position && each.answer === option && each.at === stamp,
+  );
+
+const endMsOf = ({ submittedAt, startedAt }) =>
+  submittedAt === null
+    ? Infinity
+    : Date.parse(submittedAt) - Date.parse(startedAt);
+
 /** What the users did, kept apart from how phones and server join their copies. */
 class Model {
   given = [];
   ends = new Map<string, number>();
-  live = new Set<string>();
+  started = new Set<string>();
+  deletions = [];
+
+  constructor(private readonly phones) {}
+
+  noteDeletion(shown) {
+    const uploads = this.phones
+      .flatMap(phone => phone.network.calls)
+      .filter(
+        ({ name, outcome }) => name === 'putAttempt' && outcome === 'done',
+      )
+      .map(({ args }) => args[0]);
+    this.deletions.push({
+      id: shown.id,
+      seen: changesOf(shown),
+      stored: uploads.filter(({ id }) => id === shown.id).flatMap(changesOf),
+    });
+  }
+
+  /** Both when another phone's answers raced the deletion to the server. */
+  fates(id: string): ('kept' | 'gone')[] {
+    const given = this.given.filter(each => each.id === id);
+    const stands = answer =>
+      answer.stamp <= (this.ends.get(id) ?? Infinity) &&
+      given.every(
+        each =>
+          each === answer ||
+          each.position !== answer.position ||
+          each.stamp < answer.stamp,
+      );
+    const unseenAt = ({ seen }) =>
+      given.filter(
+        ({ position, option }) =>
+          option !== null &&
+          !seen.some(
+            each => each.position === position && each.answer === option,
+          ),
+      );
+    const deletions = this.deletions.filter(each => each.id === id);
+    if (deletions.some(each => unseenAt(each).length === 0)) return ['gone'];
+    const allTooLate = deletions.every(each =>
+      unseenAt(each).some(
+        answer => stands(answer) && holds(each.stored, answer),
+      ),
+    );
+    return allTooLate ? ['kept'] : ['kept', 'gone'];
+  }
 
   noteEnds(phone) {
-    for (const { id, submittedAt, startedAt } of phone.attempts) {
-      if (submittedAt === null) continue;
-      const endMs = Date.parse(submittedAt) - Date.parse(startedAt);
-      this.ends.set(id, Math.min(endMs, this.ends.get(id) ?? Infinity));
+    for (const attempt of phone.attempts) {
+      const earliest = this.ends.get(attempt.id) ?? Infinity;
+      this.ends.set(attempt.id, Math.min(endMsOf(attempt), earliest));
     }
   }
 
-  /** More than one only when two phones stamped the same millisecond. */
-  latestAnswers({ id, kind }, position) {
-    const endMs =
-      kind === 'practice' ? Infinity : (this.ends.get(id) ?? Infinity);
+  /**
+   * More than one only when two phones stamped the same millisecond, or when a
+   * deleted copy may have taken its unsent answers and its end with it.
+   */
+  latestAnswers(attempt, position) {
+    const { id, kind } = attempt;
+    const deletions = this.deletions.filter(each => each.id === id);
+    const examEndMs =
+      deletions.length > 0 ? endMsOf(attempt) : this.ends.get(id);
+    const endMs = kind === 'practice' ? Infinity : examEndMs;
     const inTime = this.given.filter(
       each =>
         each.id === id && each.position === position && each.stamp <= endMs,
     );
-    const latest = Math.max(...inTime.map(each => each.stamp));
-    return inTime.length === 0
-      ? [null]
-      : inTime.filter(each => each.stamp === latest).map(each => each.option);
+    const sent = inTime.filter(
+      each => !deletions.some(({ seen }) => holds(seen, each)),
+    );
+    const latest = Math.max(...sent.map(each => each.stamp));
+    return inTime
+      .filter(each => each.stamp >= latest)
+      .map(each => each.option)
+      .concat(sent.length === 0 ? [null] : []);
   }
 }
 
@@ -98,7 +165,7 @@ function actionsOn({ backend, clock }, phone, model: Model, pick: number) {
       const { id } = sittings.startSimulation(
         oneOf([...papers.store.getState().papers.values()]).simulation,
       );
-      if (!known.includes(id)) model.live.add(id);
+      if (!known.includes(id)) model.started.add(id);
       sittings.attend({ attemptId: id, onQuestion: true });
     },
     startPractice() {
@@ -110,15 +177,15 @@ function actionsOn({ backend, clock }, phone, model: Model, pick: number) {
       });
       questionIds.forEach((_, position) => sittings.goTo(id, position));
       sittings.answer(id, 0, 0);
-      model.live.add(id);
+      model.started.add(id);
       model.given.push({ id, position: 0, option: 0, stamp: 0 });
     },
     submit: () => running && sittings.submit(running.id),
     remove() {
       const finished = oneOf(attempts.store.getState().history);
       if (!finished) return;
-      attempts.remove(finished.id);
-      model.live.delete(finished.id);
+      attempts.remove(finished);
+      model.noteDeletion(finished);
     },
     star() {
       const questionId = `q${pick % 2}`;
@@ -147,10 +214,10 @@ function actionsOn({ backend, clock }, phone, model: Model, pick: number) {
 async function play(steps) {
   const school = await openSchool({ paperSize: PAPER_SIZE });
   const phones = [school.phone, await school.newPhone()];
-  const model = new Model();
+  const model = new Model(phones);
   for (const phone of phones)
     await Promise.all(['first', 'second'].map(id => phone.download(id)));
-  model.live.add(await phones[0].startExam());
+  model.started.add(await phones[0].startExam());
   await phones[1].refresh();
 
   async function pass(ms: number) {
@@ -172,7 +239,7 @@ async function play(steps) {
   }
 
   // Open practices, and a second exam, reach the server only once they end.
-  const firstExamId = [...model.live][0];
+  const firstExamId = [...model.started][0];
   for (const phone of phones) {
     phone.attempts
       .filter(({ id, kind }) => kind === 'practice' || id !== firstExamId)
@@ -218,9 +285,13 @@ test(
           phones.forEach(phone =>
             expect(viewOf(phone)).toEqual(viewOf(server)),
           );
-          expect(new Set(server.attempts.map(attempt => attempt.id))).toEqual(
-            model.live,
-          );
+          const kept = server.attempts.map(attempt => attempt.id);
+          expect([...model.started]).toEqual(expect.arrayContaining(kept));
+          for (const id of model.started) {
+            expect(model.fates(id)).toContain(
+              kept.includes(id) ? 'kept' : 'gone',
+            );
+          }
           for (const attempt of server.attempts) {
             attempt.answers.forEach((answer, position) =>
               expect(model.latestAnswers(attempt, position)).toContain(answer),

@@ -137,7 +137,7 @@ test('a slow refetch undoes no change made here, even one already acknowledged',
     dataEpoch: 0,
   });
   profile.setLanguage('en');
-  attempts.remove(id);
+  attempts.remove(attempts.find(id));
   await clock.advance(3000);
   await Promise.all(refetches);
   expect([...favorites.store.getState().keys()]).toEqual(['q1']);

@@ -56,7 +56,8 @@ test('a refresh brings deletions, new scores, keys and wording', async () => {
   const other = await newPhone();
   await clock.advance(1000);
 
-  phone.account.attempts.remove(deleted);
+  const { attempts } = phone.account;
+  attempts.remove(attempts.find(deleted));
   publish(question(0, { correctIndex: 1, stem: 'Corretta' }));
   await clock.advance(0);
   await other.refresh();
@@ -121,4 +122,66 @@ test('enrolling brings the rest of the bank', async () => {
   await phone.account.profile.confirmEmail(backend.lastCode(CANDIDATE));
   await phone.refresh();
   expect(phone.account.texts.keys.get('q90')).toBeDefined();
+});
+
+describe('deleting a copy that ran out on an offline phone', () => {
+  async function runOutOffline(answersElsewhere: number[]) {
+    const school = await openSchool();
+    const { phone, clock, newPhone } = school;
+    const id = await phone.startExam();
+    await phone.answer(id, [0]);
+    phone.setOffline(true);
+    const other = await newPhone();
+    await other.answer(id, answersElsewhere);
+    other.account.sittings.submit(id);
+    await clock.advance(0);
+    await clock.jump(211 * MINUTE);
+    const [shown] = phone.attempts;
+    expect(shown).toMatchObject({ state: 'expired_submitted', score: 1 });
+    return { ...school, other, shown };
+  }
+  const WHOLE_PAPER = Array(12).fill(0);
+  const WHOLE_ATTEMPT = [{ state: 'submitted', score: 12 }];
+
+  test.each([
+    ['reconnects', async () => {}],
+    ['restarts, and then reconnects', phone => phone.launch()],
+  ])(
+    'spares what another phone went on to answer, when it %s',
+    async (_, meanwhile) => {
+      const { phone, clock, shown, storedAttempts } =
+        await runOutOffline(WHOLE_PAPER);
+      phone.account.attempts.remove(shown);
+      await clock.advance(MINUTE);
+      expect(phone.attempts).toEqual([]);
+      await meanwhile(phone);
+
+      phone.setOffline(false);
+      await Promise.all([phone.refresh(), clock.advance(MINUTE)]);
+      expect(await storedAttempts()).toMatchObject(WHOLE_ATTEMPT);
+      expect(phone.attempts).toMatchObject(WHOLE_ATTEMPT);
+      expect(phone.account.attempts.spared.getState()).toBe(true);
+      expect(phone.outbox.unsent).toBe(0);
+    },
+  );
+
+  test('spares answers that arrived behind the confirmation', async () => {
+    const { phone, clock, shown, storedAttempts } =
+      await runOutOffline(WHOLE_PAPER);
+    phone.setOffline(false);
+    await phone.refresh();
+    phone.account.attempts.remove(shown);
+    await clock.advance(MINUTE);
+    expect(await storedAttempts()).toMatchObject(WHOLE_ATTEMPT);
+    expect(phone.account.attempts.spared.getState()).toBe(true);
+  });
+
+  test('goes through when the other phone added no answer', async () => {
+    const { phone, other, clock, shown } = await runOutOffline([]);
+    phone.account.attempts.remove(shown);
+    phone.setOffline(false);
+    await clock.advance(MINUTE);
+    await other.refresh();
+    expect([phone.attempts, other.attempts]).toEqual([[], []]);
+  });
 });

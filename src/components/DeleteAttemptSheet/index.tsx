@@ -27,7 +27,7 @@ export function DeleteAttemptSheet({
 
   function remove(): void {
     onClose();
-    attempts.remove(attempt.id);
+    if (!attempts.remove(attempt)) return;
     showNotice(t('done'));
     onDeleted?.();
   }

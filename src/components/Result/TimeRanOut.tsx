@@ -23,7 +23,8 @@ export function TimeRanOut({
   onDeleted,
 }: TimeRanOutProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'result.expired' });
-  const [isAsking, setAsking] = useState(false);
+  // The attempt is held as it was when the question was asked.
+  const [deletion, setDeletion] = useState({ attempt, visible: false });
   return (
     <Card>
       <ListRow
@@ -45,12 +46,11 @@ export function TimeRanOut({
             variant="outline"
             icon={Trash}
             label={t('delete')}
-            onPress={() => setAsking(true)}
+            onPress={() => setDeletion({ attempt, visible: true })}
           />
           <DeleteAttemptSheet
-            attempt={attempt}
-            visible={isAsking}
-            onClose={() => setAsking(false)}
+            {...deletion}
+            onClose={() => setDeletion({ ...deletion, visible: false })}
             onDeleted={onDeleted}
           />
         </>

@@ -11,10 +11,11 @@ import { StatusStrip } from '../StatusStrip';
 /** Says when work is not where the user would assume it is. */
 export function SyncStatus(): ReactElement {
   const { t } = useTranslation();
-  const { outbox, saveFailed } = useAccount();
+  const { attempts, outbox, saveFailed } = useAccount();
   const online = useIsOnline();
   const delayed = useStore(outbox.status, status => status.delayed);
   const refused = useStore(outbox.status, status => status.refused);
+  const spared = useStore(attempts.spared);
   const diskFailed = useStore(
     saveFailed,
     failed => failed.records || failed.content,
@@ -40,6 +41,17 @@ export function SyncStatus(): ReactElement {
           tone="caution"
           text={t('sync.refused', { count: refused })}
           action={{ label: t('common.retry'), onPress: outbox.wake }}
+        />
+      )}
+      {spared && (
+        <StatusStrip
+          icon={TriangleAlert}
+          tone="caution"
+          text={t('sync.spared')}
+          action={{
+            label: t('common.close'),
+            onPress: () => attempts.spared.setState(false),
+          }}
         />
       )}
     </>
