@@ -4,6 +4,8 @@ export const REFUSAL_STATUS = {
   wrong_code: 400,
   wrong_credentials: 401,
   signed_out: 401,
+  /** Only for a refresh token of an account that was deleted: the phone drops all it holds of it. */
+  account_deleted: 401,
   wrong_password: 403,
   not_entitled: 403,
   paper_locked: 403,

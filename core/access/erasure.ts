@@ -11,6 +11,10 @@ export function recordDeleted(): Refusal {
   return new Refusal('deleted', 'This record has been deleted');
 }
 
+export function accountDeleted(): Refusal {
+  return new Refusal('account_deleted', 'This account has been deleted');
+}
+
 /** Whether deleting `current` would lose an answer that the copy shown to the user never held. */
 export function hasUnseenAnswer(current: AnswerLog, shown: AnswerLog): boolean {
   const seen = changesOf(shown);

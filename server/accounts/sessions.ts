@@ -1,8 +1,12 @@
 import { randomBytes } from 'node:crypto';
+import { sql, type Transaction } from 'kysely';
+import { accountDeleted } from '../../core/access/erasure';
+import type { Refusal } from '../../core/refusal';
 import { sha256Hex } from '../../core/sha256Hex';
 import type { Context } from '../context';
 import { preparedStatement, type Queries } from '../db/database';
-import { signedOut } from './caller';
+import type { Tables } from '../db/tables';
+import { lockUser, signedOut } from './caller';
 import { keyedHash } from './secrets';
 
 const IDLE_LIFETIME_MS = 2 * 365 * 24 * 3_600_000;
@@ -28,6 +32,37 @@ export async function openSession(
     .returning('id')
     .executeTakeFirstOrThrow();
   return { id, refreshToken };
+}
+
+const ORPHANED = 'orphaned:';
+
+/**
+ * Ends the sign-ins of an account that is being deleted, so that its phones can
+ * be told. Only the hashes of their random tokens stay, among the other keys
+ * that name nobody and are swept when they lapse.
+ */
+export async function orphanSessions(
+  trx: Transaction<Tables>,
+  uid: string,
+  now: number,
+): Promise<void> {
+  await lockUser(trx, uid);
+  await sql`
+    with ended as (delete from sessions where uid = ${uid} returning token_hash, previous_token_hash)
+    insert into try_counts (key, tries, resets_at)
+    select ${ORPHANED} || hash, 1, ${new Date(now + IDLE_LIFETIME_MS)}
+    from ended, unnest(array[token_hash, previous_token_hash]) hash where hash is not null
+  `.execute(trx);
+}
+
+/** A token that is merely unknown proves no deletion: the database may be a restored one. */
+async function refusalOfToken(db: Queries, hash: string): Promise<Refusal> {
+  const orphan = await db
+    .selectFrom('try_counts')
+    .select('key')
+    .where('key', '=', ORPHANED + hash)
+    .executeTakeFirst();
+  return orphan ? accountDeleted() : signedOut();
 }
 
 const rotateToken = preparedStatement<
@@ -58,7 +93,7 @@ export async function rotateSession(
     new Date(now()),
     new Date(now() + IDLE_LIFETIME_MS),
   );
-  if (!session) throw signedOut();
+  if (!session) throw await refusalOfToken(db, hash);
   return { id: session.id, refreshToken: successor };
 }
 

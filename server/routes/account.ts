@@ -9,6 +9,7 @@ import { Refusal } from '../../core/refusal';
 import { inUsersTurn } from '../accounts/caller';
 import { redeemCode, sendCode } from '../accounts/codes';
 import { readProfile } from '../accounts/profile';
+import { orphanSessions } from '../accounts/sessions';
 import { tooManyTries } from '../accounts/tryLimits';
 import { userWithCredentials } from '../accounts/users';
 import type { Routes } from '../context';
@@ -112,6 +113,7 @@ export const accountRoutes: Routes = async (app, context) => {
       const user = await userWithCredentials(context, { email, password });
       if (!user) throw new Refusal('wrong_password', 'Wrong password');
       await db.transaction().execute(async trx => {
+        await orphanSessions(trx, user.uid, now());
         await trx.deleteFrom('users').where('uid', '=', user.uid).execute();
         // Anyone can register an address. Only its owner may take its enrolment away.
         if (user.email_confirmed_at) await forgetEnrolment(trx, email);

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SignIn, Tokens } from '../../core/records/account';
-import { isOutage } from '../../core/refusal';
 import type { TokenKeeper } from '../services/api/Api';
 import type { DeviceServices } from '../services/deviceServices';
 import { forgetSignIn, readSignIn, saveSignIn } from '../services/savedSignIn';
@@ -28,8 +27,6 @@ export interface Session {
 interface OpenSignIn {
   account: Account;
   tokens: TokenKeeper;
-  /** "Delete account" was sent and got no verdict. If the sign-in ends next, it went through. */
-  mayBeErased?: boolean;
 }
 
 export function createSession(
@@ -53,12 +50,11 @@ export function createSession(
       async replace(tokens) {
         latest = tokens;
         if (current?.tokens !== keeper) return;
-        current.mayBeErased = false;
         await saveSignIn(secureStorage, { ...tokens, profile });
       },
-      expire() {
+      expire(cause) {
         if (current?.tokens !== keeper) return;
-        void (current.mayBeErased
+        void (cause === 'account_deleted'
           ? wipe(current.account)
           : close(profile.email));
       },
@@ -90,22 +86,34 @@ export function createSession(
     store.setState({ account, expiredEmail: null });
   }
 
-  async function close(expiredEmail: string | null): Promise<void> {
-    closing = Promise.allSettled([
-      closing,
-      current?.account.close(),
-      forgetSignIn(secureStorage),
-    ]);
-    lastClosed = current?.account;
+  async function leave(
+    expiredEmail: string | null,
+    ...tidying: (Promise<void> | undefined)[]
+  ): Promise<void> {
+    closing = Promise.allSettled([closing, ...tidying]);
     current = undefined;
     store.setState({ account: null, expiredEmail });
     await closing;
   }
 
-  async function wipe(account: Account): Promise<void> {
-    await close(null);
-    lastClosed = undefined;
-    await account.wipe();
+  function close(expiredEmail: string | null): Promise<void> {
+    lastClosed = current?.account;
+    return leave(
+      expiredEmail,
+      lastClosed?.close(),
+      forgetSignIn(secureStorage),
+    );
+  }
+
+  function wipe(account: Account): Promise<void> {
+    if (lastClosed === account) lastClosed = undefined;
+    const wiping = account.close().then(account.wipe);
+    if (current?.account !== account) return wiping;
+    // The sign-in goes last: if the wipe is cut short, the next launch hears of the deletion again.
+    return leave(
+      null,
+      wiping.then(() => forgetSignIn(secureStorage)),
+    );
   }
 
   return {
@@ -130,16 +138,10 @@ export function createSession(
       await close(null);
     },
     async eraseAccount(password) {
-      const signIn = current;
-      if (!signIn) return;
-      const { online } = presence.store.getState();
-      try {
-        await signIn.account.api.eraseAccount(password);
-      } catch (error) {
-        if (online && isOutage(error)) signIn.mayBeErased = true;
-        throw error;
-      }
-      await wipe(signIn.account);
+      if (!current) return;
+      const { account } = current;
+      await account.api.eraseAccount(password);
+      await wipe(account);
     },
   };
 }

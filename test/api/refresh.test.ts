@@ -66,7 +66,7 @@ test('a 401 for the new token neither loops nor signs out', async () => {
   expect(tokens.expire).not.toHaveBeenCalled();
 });
 
-test.each(['invalid_request', 'signed_out'] as const)(
+test.each(['invalid_request', 'signed_out', 'account_deleted'] as const)(
   'a refresh refused as %s signs out',
   async code => {
     const { api, tokens } = await connectTo(expiredThen(() => refused(code)));
@@ -74,7 +74,7 @@ test.each(['invalid_request', 'signed_out'] as const)(
     await expect(api.deleteFavorite('q1')).rejects.toMatchObject({
       code: 'signed_out',
     });
-    expect(tokens.expire).toHaveBeenCalledTimes(1);
+    expect(tokens.expire.mock.calls).toEqual([[code]]);
   },
 );
 

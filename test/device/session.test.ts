@@ -62,6 +62,56 @@ test('deleting the account leaves nothing of it on the phone', async () => {
   expect([phone.secrets.size, phone.folder.files.size]).toEqual([0, 0]);
 });
 
+test('the account’s other phone drops its copy once it hears of the deletion', async () => {
+  const { phone, clock, newPhone } = await openSchool();
+  await phone.account.papers.downloadImages(
+    await phone.download('first'),
+    () => {},
+  );
+  const id = await phone.startExam();
+  const storages = [phone.storage('records'), phone.storage('content')];
+  phone.setOffline(true);
+  await phone.answer(id, [0]);
+  await (await newPhone()).runtime.session.eraseAccount(ACCOUNT_PASSWORD);
+
+  phone.setOffline(false);
+  await clock.advance(MINUTE);
+  expect(storages.map(storage => storage.values.size)).toEqual([0, 0]);
+  expect([phone.secrets.size, phone.folder.files.size]).toEqual([0, 0]);
+  expect(phone.runtime.session.store.getState()).toEqual({
+    account: null,
+    expiredEmail: null,
+  });
+});
+
+test('a phone killed while it clears a deleted account finishes at its next launch', async () => {
+  const { phone, clock } = await openSchool();
+  await phone.answer(await phone.startExam(), [0]);
+  const records = phone.storage('records');
+  jest.spyOn(records, 'clear').mockReturnValueOnce(new Promise(() => {}));
+  void phone.runtime.session.eraseAccount(ACCOUNT_PASSWORD);
+  await clock.advance(0);
+  expect(records.values.size).toBeGreaterThan(0);
+
+  await phone.launch();
+  await expect(phone.refresh()).rejects.toMatchObject({ code: 'signed_out' });
+  await clock.advance(0);
+  expect([records.values.size, phone.secrets.size]).toEqual([0, 0]);
+});
+
+test('a deletion that never arrived costs no work when the sign-in is then revoked', async () => {
+  const { phone, backend } = await openSchool();
+  const id = await phone.startExam();
+  phone.network.inject({ on: 'eraseAccount', refuse: 'unreachable' });
+  await expect(
+    phone.runtime.session.eraseAccount(ACCOUNT_PASSWORD),
+  ).rejects.toThrow();
+  backend.expireSessions();
+  await phone.answer(id, [2]);
+  await phone.signIn(CANDIDATE);
+  expect(phone.attempts[0].answers[0]).toBe(2);
+});
+
 test('a deletion whose reply is lost still clears the phone', async () => {
   const { phone, clock } = await openSchool();
   const { session } = phone.runtime;

@@ -117,7 +117,7 @@ export function erase(context: UserContext, typed: string): void {
   if (!tryCredentials(context, { email, password })) {
     throw new Refusal('wrong_password', 'Wrong password');
   }
-  sessions.closeAll(context, email);
+  sessions.orphanAll(context, email);
   context.state.accounts.delete(email);
   if (emailConfirmedAt !== null) context.state.enrolments.delete(email);
 }

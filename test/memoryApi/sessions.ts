@@ -1,3 +1,4 @@
+import { accountDeleted } from '../../core/access/erasure';
 import type { Tokens } from '../../core/records/account';
 import { Refusal } from '../../core/refusal';
 import type { Context, Session, State, UserContext } from './state';
@@ -36,6 +37,8 @@ export function open(context: UserContext): Tokens {
 
 /** The previous token gets the same successor again, as its reply may have been lost. */
 export function refresh(context: Context, refreshToken: string): Tokens {
+  if (context.state.orphanedTokens.includes(refreshToken))
+    throw accountDeleted();
   const session = context.state.sessions.find(each =>
     answersTo(each, refreshToken),
   );
@@ -55,6 +58,17 @@ export function close({ state }: Context, refreshToken: string): void {
 
 export function closeAll({ state }: Context, email: string): void {
   state.sessions = state.sessions.filter(each => each.email !== email);
+}
+
+export function orphanAll(context: Context, email: string): void {
+  const { sessions, orphanedTokens } = context.state;
+  orphanedTokens.push(
+    ...sessions
+      .filter(each => each.email === email)
+      .flatMap(each => [each.refreshToken, each.previousRefreshToken])
+      .filter(token => token !== null),
+  );
+  closeAll(context, email);
 }
 
 export function authenticate(

@@ -55,6 +55,8 @@ export interface State {
   enrolments: Map<string, { endedAt: number | null }>;
   accounts: Map<string, Account>;
   sessions: Session[];
+  /** The refresh tokens of deleted accounts. */
+  orphanedTokens: string[];
   accessTokens: Map<string, { sessionId: number; expiresAt: number }>;
   wrongLogins: Map<string, { tries: number; resetsAt: number }>;
 }
@@ -80,6 +82,7 @@ export function emptyState(): State {
     enrolments: new Map(),
     accounts: new Map(),
     sessions: [],
+    orphanedTokens: [],
     accessTokens: new Map(),
     wrongLogins: new Map(),
   };
@@ -92,7 +95,8 @@ export function stateToJson(state: State): string {
 }
 
 export function stateFromJson(json: string): State {
-  return JSON.parse(json, (_, value) =>
+  const saved = JSON.parse(json, (_, value) =>
     value?.$map ? new Map(value.$map) : value,
   );
+  return { ...emptyState(), ...saved };
 }

@@ -22,6 +22,7 @@ import type {
 import type { Favorite, FavoriteUpload } from '../../../core/records/favorite';
 import type { Removal } from '../../../core/records/fields';
 import type { Goal, GoalDetails, GoalUpload } from '../../../core/records/goal';
+import type { RefusalCode } from '../../../core/refusal';
 
 /** Everything the app asks of the server. A call that fails rejects with a `Refusal`. */
 export interface Api {
@@ -77,7 +78,7 @@ export interface TokenKeeper {
   /** Stores a refreshed pair. */
   replace(tokens: Tokens): Promise<void>;
   /** The server refused the refresh token. */
-  expire(): void;
+  expire(cause: RefusalCode): void;
 }
 
 export interface ApiBinding {

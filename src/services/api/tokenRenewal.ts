@@ -22,7 +22,7 @@ export function createTokenRenewal(
       if (isOutage(error)) throw error;
       const refusal = error instanceof Refusal ? error : undefined;
       if (refusal?.status === 400 || refusal?.status === 401) {
-        tokens.expire();
+        tokens.expire(refusal.code);
         throw new Refusal('signed_out', refusal.message);
       }
       // Passed on as it is, it would read as a verdict on the call that is waiting.
