@@ -24,6 +24,8 @@ export interface OutboxStatus {
   unsent: number;
   /** A write is waiting after a failure. */
   delayed: boolean;
+  /** That failure was the server's own, a 500 or a 503. */
+  serverFailed: boolean;
   /** Writes that the server turned down. They are offered again at each wake. */
   refused: number;
 }
@@ -48,6 +50,7 @@ interface Lane {
   write: Write;
   phase: 'ready' | 'sending' | 'waiting' | 'refused';
   failures: number;
+  lastFailure?: unknown;
   cancelWait?: Cancel;
 }
 
@@ -85,9 +88,13 @@ export async function openOutbox(shelf: Shelf, clock: Clock): Promise<Outbox> {
 
   function currentStatus(): OutboxStatus {
     const all = [...lanes.values()];
+    const delayed = all.filter(lane => lane.failures > 0);
     return {
       unsent: all.length,
-      delayed: all.some(lane => lane.failures > 0),
+      delayed: delayed.length > 0,
+      serverFailed: delayed.some(lane =>
+        isRefusal(lane.lastFailure, 'server_error', 'unavailable'),
+      ),
       refused: all.filter(lane => lane.phase === 'refused').length,
     };
   }
@@ -130,6 +137,7 @@ export async function openOutbox(shelf: Shelf, clock: Clock): Promise<Outbox> {
     const askedSec = error instanceof Refusal ? (error.retryAfterSec ?? 0) : 0;
     lane.phase = 'waiting';
     lane.failures++;
+    lane.lastFailure = error;
     lane.cancelWait = clock.schedule(
       () => {
         lane.phase = 'ready';

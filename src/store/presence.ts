@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Api } from '../services/api/Api';
+import type { Api, Reached } from '../services/api/Api';
 import { backoffMs } from '../services/backoff';
 import type { Cancel, DeviceServices } from '../services/deviceServices';
 
@@ -11,6 +11,8 @@ const RELAPSE_MS = 90_000;
 export interface PresenceState {
   /** Our server answers. */
   online: boolean;
+  /** It does not, but the phone is connected: a gateway answers in its place. */
+  serverDown: boolean;
   foreground: boolean;
 }
 
@@ -18,7 +20,7 @@ export interface Presence {
   store: StoreApi<PresenceState>;
   /** For the calls made before sign-in. */
   guestApi: Api;
-  reportReachability(reached: boolean): void;
+  reportReachability(reached: Reached): void;
   /** Resolves at the next request that gets no reply. Offline, it probes at once. */
   whenUnreachable(): Promise<void>;
   watch(): Cancel;
@@ -28,6 +30,7 @@ export function createPresence(services: DeviceServices): Presence {
   const { clock, connectApi } = services;
   const store = createStore<PresenceState>(() => ({
     online: true,
+    serverDown: false,
     foreground: true,
   }));
   const probeApi = connectApi({ tokens: null, onReachability: settle });
@@ -56,7 +59,9 @@ export function createPresence(services: DeviceServices): Presence {
     awaitingFailure.splice(0).forEach(resolve => resolve());
   }
 
-  function settle(online: boolean): void {
+  function settle(reached: Reached): void {
+    const online = reached === 'server';
+    const serverDown = reached === 'gateway';
     if (online) {
       recoveredAt = clock.now();
       failedProbes = 0;
@@ -65,13 +70,15 @@ export function createPresence(services: DeviceServices): Presence {
       failedProbes = Math.min(failedProbes + 1, MAX_PROBE_BACKOFF_STEPS);
       cancelProbe = clock.schedule(probe, backoffMs(failedProbes));
     }
-    if (online !== store.getState().online) store.setState({ online });
+    const before = store.getState();
+    if (online !== before.online || serverDown !== before.serverDown)
+      store.setState({ online, serverDown });
     if (!online) tellOfFailure();
   }
 
-  function reportReachability(reached: boolean): void {
+  function reportReachability(reached: Reached): void {
     const { online } = store.getState();
-    if (online && reached) return;
+    if (online && reached === 'server') return;
     if (!online || Math.abs(clock.now() - recoveredAt) > RELAPSE_MS)
       return settle(reached);
     // A proxy may block this one route. Each recovery retries everything, so
@@ -92,7 +99,7 @@ export function createPresence(services: DeviceServices): Presence {
     watch() {
       watching = true;
       const stopNetwork = services.watchNetwork(connected =>
-        connected ? probeIfOffline() : settle(false),
+        connected ? probeIfOffline() : settle('nobody'),
       );
       const stopForeground = services.watchForeground(foreground => {
         store.setState({ foreground });

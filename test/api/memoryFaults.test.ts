@@ -71,9 +71,9 @@ test('offline loses the request, and a lost reply only the reply', async () => {
   lift();
   expect(await api.listFavorites()).toHaveLength(1);
   expect(binding.onReachability.mock.calls.flat()).toEqual([
-    false,
-    false,
-    true,
+    'nobody',
+    'nobody',
+    'server',
   ]);
 });
 

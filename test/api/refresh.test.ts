@@ -114,7 +114,7 @@ test('a refresh that times out does not sign out', async () => {
   await silence.pass(10_000);
 
   expect(await failure).toMatchObject({ code: 'unreachable' });
-  expect(onReachability).toHaveBeenLastCalledWith(false);
+  expect(onReachability).toHaveBeenLastCalledWith('nobody');
   expect(tokens.expire).not.toHaveBeenCalled();
 });
 

@@ -20,11 +20,11 @@ test('a refusal keeps its code, message and Retry-After', async () => {
     message: 'Refused: too_many_tries',
     retryAfterSec: 42,
   });
-  expect(onReachability.mock.calls).toEqual([[true]]);
+  expect(onReachability.mock.calls).toEqual([['server']]);
 });
 
-test.each<[string, Scripted]>([
-  ...[200, 204, 302, 400, 401, 403, 409, 429, 502, 511].map(
+const FROM_NOBODY: [string, Scripted][] = [
+  ...[200, 204, 302, 400, 401, 403, 409, 429, 511].map(
     (status): [string, Scripted] => [
       `a portal's ${status}`,
       portalPage(status),
@@ -39,22 +39,34 @@ test.each<[string, Scripted]>([
   ],
   ['half a reply', { status: 200, body: '[{"id":"q1","subj' }],
   ['a dropped connection', 'hang up'],
-])('%s is an outage for every call', async (_, reply) => {
-  const { api, seen, tokens, onReachability } = await connectTo(() => reply);
-  const calls = Object.entries(api);
+];
 
-  for (const [name, call] of calls) {
-    const outcome = await call('x').catch((refusal: Refusal) => refusal);
-    expect([name, outcome?.code, outcome?.retryAfterSec]).toEqual([
-      name,
-      'unreachable',
-      undefined,
-    ]);
-  }
-  expect(seen).toHaveLength(calls.length);
-  expect(onReachability.mock.calls).toEqual(calls.map(() => [false]));
-  expect(tokens.expire).not.toHaveBeenCalled();
-});
+test.each([
+  ...FROM_NOBODY.map(([name, reply]) => ({ name, reply, reached: 'nobody' })),
+  ...[500, 502, 503].map(status => ({
+    name: `a proxy's ${status}`,
+    reply: portalPage(status),
+    reached: 'gateway',
+  })),
+])(
+  '$name is an outage for every call, with $reached reached',
+  async ({ reply, reached }) => {
+    const { api, seen, tokens, onReachability } = await connectTo(() => reply);
+    const calls = Object.entries(api);
+
+    for (const [name, call] of calls) {
+      const outcome = await call('x').catch((refusal: Refusal) => refusal);
+      expect([name, outcome?.code, outcome?.retryAfterSec]).toEqual([
+        name,
+        'unreachable',
+        undefined,
+      ]);
+    }
+    expect(seen).toHaveLength(calls.length);
+    expect(onReachability.mock.calls).toEqual(calls.map(() => [reached]));
+    expect(tokens.expire).not.toHaveBeenCalled();
+  },
+);
 
 test.each([
   ['getProfile', 10_000],
@@ -68,5 +80,5 @@ test.each([
   expect(onReachability).not.toHaveBeenCalled();
   await silence.pass(1);
   expect(await failure).toMatchObject({ code: 'unreachable' });
-  expect(onReachability.mock.calls).toEqual([[false]]);
+  expect(onReachability.mock.calls).toEqual([['nobody']]);
 });

@@ -51,7 +51,12 @@ test('a submit made offline with 5 s left is stored whole two hours later', asyn
   expect(phone.outbox.delayed).toBe(true);
   phone.setOffline(false);
   await clock.advance(0);
-  expect(phone.outbox).toEqual({ unsent: 0, delayed: false, refused: 0 });
+  expect(phone.outbox).toEqual({
+    unsent: 0,
+    delayed: false,
+    serverFailed: false,
+    refused: 0,
+  });
   expect(await storedAttempts()).toMatchObject([
     { state: 'submitted', score: 3 },
   ]);
@@ -81,8 +86,8 @@ test('three practices finished offline arrive with a fourth finished online', as
 });
 
 test.each([
-  ['server_error', { delayed: true, refused: 0 }],
-  ['invalid_request', { delayed: false, refused: 1 }],
+  ['server_error', { delayed: true, serverFailed: true, refused: 0 }],
+  ['invalid_request', { delayed: false, serverFailed: false, refused: 1 }],
 ])(
   'a write that always meets %s stays on the phone and holds up no other',
   async (refuse, status) => {

@@ -1,5 +1,5 @@
 import { isRefusal } from '../../core/refusal';
-import type { Api, ApiBinding } from '../../src/services/api/Api';
+import type { Api, ApiBinding, Reached } from '../../src/services/api/Api';
 import {
   createTokenRenewal,
   type RetrySignedIn,
@@ -80,13 +80,13 @@ export class MemoryApi implements Api {
     handle: (context: Context, ...args: Args) => Reply,
   ) {
     return async (...given: Args): Promise<Reply> => {
-      let reached = true;
+      let reached: Reached = 'server';
       try {
         return await this.network.carry(name, given, args =>
           this.serve(context => handle(context, ...args)),
         );
       } catch (error) {
-        reached = !isRefusal(error, 'unreachable');
+        if (isRefusal(error, 'unreachable')) reached = 'nobody';
         throw error;
       } finally {
         this.binding.onReachability(reached);

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useRuntime';
+import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
 import { StatusStrip } from '../StatusStrip';
 
 /** Says when work is not where the user would assume it is. */
@@ -13,6 +13,11 @@ export function SyncStatus(): ReactElement {
   const { t } = useTranslation();
   const { attempts, outbox, saveFailed } = useAccount();
   const online = useIsOnline();
+  const serverDown = useStore(
+    useRuntime().presence.store,
+    presence => presence.serverDown,
+  );
+  const serverFailed = useStore(outbox.status, status => status.serverFailed);
   const delayed = useStore(outbox.status, status => status.delayed);
   const refused = useStore(outbox.status, status => status.refused);
   const spared = useStore(attempts.spared);
@@ -20,7 +25,11 @@ export function SyncStatus(): ReactElement {
     saveFailed,
     failed => failed.records || failed.content,
   );
-  const waiting = [!online && t('sync.offline'), delayed && t('sync.delayed')]
+  const serverAtFault = online ? serverFailed : serverDown;
+  const waiting = [
+    serverAtFault ? t('sync.serverDown') : !online && t('sync.offline'),
+    delayed && t('sync.delayed'),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

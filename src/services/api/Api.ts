@@ -81,11 +81,14 @@ export interface TokenKeeper {
   expire(cause: RefusalCode): void;
 }
 
+/** Who answered a request: our server, a gateway that says it is down, or nobody. A Wi-Fi portal is nobody. */
+export type Reached = 'server' | 'gateway' | 'nobody';
+
 export interface ApiBinding {
   /** Null for the calls made before sign-in. */
   tokens: TokenKeeper | null;
-  /** Told after every request whether our server replied. A Wi-Fi portal does not count. */
-  onReachability(reached: boolean): void;
+  /** Told after every request. */
+  onReachability(reached: Reached): void;
 }
 
 export type ConnectApi = (binding: ApiBinding) => Api;

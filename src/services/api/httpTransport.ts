@@ -7,7 +7,7 @@ import axios, {
 import type { z } from 'zod';
 import { tokensSchema } from '../../../core/records/account';
 import type { ApiBinding } from './Api';
-import { refusalOf } from './replies';
+import { reachedBy, refusalOf } from './replies';
 import { createTokenRenewal } from './tokenRenewal';
 
 const TIMEOUT_MS = 10_000;
@@ -50,12 +50,12 @@ export function openHttpTransport(
         .then(response => replySchema.parse(response.data))
         .then(
           reply => {
-            onReachability(true);
+            onReachability('server');
             return reply;
           },
           (error: unknown) => {
             const refusal = refusalOf(error);
-            onReachability(refusal.code !== 'unreachable');
+            onReachability(reachedBy(refusal));
             throw refusal;
           },
         );

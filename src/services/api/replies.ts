@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { HttpStatusCode, isAxiosError } from 'axios';
 import { z } from 'zod';
 import { removalSchema, type Removal } from '../../../core/records/fields';
 import {
@@ -6,6 +6,7 @@ import {
   REFUSAL_STATUS,
   type RefusalCode,
 } from '../../../core/refusal';
+import type { Reached } from './Api';
 
 const refusalBodySchema = z.object({
   code: z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]),
@@ -36,13 +37,29 @@ export function changesSchema<Item>(
   );
 }
 
+/** The phone is connected, but the proxy in front of our server answered in its place. */
+class GatewayFailure extends Refusal {}
+
+function noReply(status: number = 0): Refusal {
+  // 511 is how a Wi-Fi portal asks for a login.
+  return status >= 500 &&
+    status !== HttpStatusCode.NetworkAuthenticationRequired
+    ? new GatewayFailure('unreachable', 'The server is down')
+    : new Refusal('unreachable', 'No reply came from the server');
+}
+
+export function reachedBy(refusal: Refusal): Reached {
+  if (refusal instanceof GatewayFailure) return 'gateway';
+  return refusal.code === 'unreachable' ? 'nobody' : 'server';
+}
+
 /** Our server's refusal; for any other failure, whatever its status, `unreachable`. */
 export function refusalOf(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   const reply = isAxiosError<unknown>(error) ? error.response : undefined;
   const body = refusalBodySchema.safeParse(reply?.data).data;
   if (!body || REFUSAL_STATUS[body.code] !== reply?.status) {
-    return new Refusal('unreachable', 'No reply came from the server');
+    return noReply(reply?.status);
   }
   const retryAfterSec = Number(reply.headers['retry-after']);
   return new Refusal(
