@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { foldText } from '../foldText';
 import type { Question } from '../records/content';
 
@@ -6,35 +7,30 @@ export type Terms = readonly string[];
 
 type QuestionText = Pick<Question, 'stem' | 'options' | 'commentary'>;
 
-interface FoldedQuestion {
-  asked: string;
-  commentary: string;
-}
-
-const foldedQuestions = new WeakMap<QuestionText, FoldedQuestion>();
+/** Phones store these: a change in how text is folded must drop their pages. */
+export const foldedTextSchema = z.object({
+  asked: z.string(),
+  commentary: z.string(),
+});
+export type FoldedText = z.infer<typeof foldedTextSchema>;
 
 export function termsOf(query: string): Terms {
   return [...new Set(foldText(query).match(/\S+/g))];
 }
 
-function foldOnce(question: QuestionText): FoldedQuestion {
-  const known = foldedQuestions.get(question);
-  if (known) return known;
-  const folded: FoldedQuestion = {
+export function foldQuestion(question: QuestionText): FoldedText {
+  return {
     asked: foldText([question.stem, ...question.options].join('\n')),
     commentary: foldText(question.commentary),
   };
-  foldedQuestions.set(question, folded);
-  return folded;
 }
 
 /** A match in the commentary of a sealed question would give its key away. */
 export function matchesTerms(
-  question: QuestionText,
+  { asked, commentary }: FoldedText,
   terms: Terms,
   sealed: boolean,
 ): boolean {
-  const { asked, commentary } = foldOnce(question);
   return terms.every(
     term => asked.includes(term) || (!sealed && commentary.includes(term)),
   );

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { narrows, type Terms } from '../../core/search/matching';
+import { createFoldedReader } from '../store/foldedReader';
 import { scanTexts, type TextQuery } from '../store/textScan';
 import { useAccount } from './useAccount';
 import { useRuntime } from './useRuntime';
@@ -29,7 +30,9 @@ interface Finding {
 
 /** Keep `query` stable: a new one starts a new scan. */
 export function useTextMatches(query: TextQuery): TextMatches {
-  const { texts } = useAccount();
+  const { texts, foldedPages } = useAccount();
+  // What it reads is let go with the screen.
+  const [reader] = useState(() => createFoldedReader(foldedPages, texts));
   const { clock } = useRuntime().services;
   const onShow = useIsFocused();
   // A new function whenever more text has come to the device.
@@ -37,6 +40,8 @@ export function useTextMatches(query: TextQuery): TextMatches {
   const [finding, setFinding] = useState<Finding>();
   const [failed, setFailed] = useState(false);
   const lastWhole = useRef<Finding & { library: typeof library }>(undefined);
+
+  useEffect(() => reader.readAhead(), [reader]);
 
   // Before paint, so that a letter and its first matches share one frame.
   useLayoutEffect(() => {
@@ -54,7 +59,7 @@ export function useTextMatches(query: TextQuery): TextMatches {
 
     // With no terms the scan only reads and folds, ahead of the first letter.
     return scanTexts(
-      texts,
+      reader,
       clock,
       { ...query, ids },
       {
@@ -70,7 +75,7 @@ export function useTextMatches(query: TextQuery): TextMatches {
         onFailure: () => setFailed(true),
       },
     );
-  }, [texts, clock, query, library, onShow, failed]);
+  }, [reader, clock, query, library, onShow, failed]);
 
   const hasTerms = query.terms.length > 0;
   const { ids, terms } =

@@ -12,6 +12,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from '../components/FloatingTabBar';
+import { useFoldingAhead } from '../hooks/useFoldingAhead';
 import { SimulationsScreen } from '../screens/home/SimulationsScreen';
 import { PracticeBuilderScreen } from '../screens/practice/PracticeBuilderScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -35,6 +36,7 @@ function tab(title: string, icon: LucideIcon): BottomTabNavigationOptions {
 
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'common.tabs' });
+  useFoldingAhead();
   return (
     <Tabs.Navigator
       backBehavior="history"

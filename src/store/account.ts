@@ -16,6 +16,7 @@ import { openQueryCache, type QueryCache } from '../services/queryCache';
 import { openShelf } from '../services/shelf';
 import { openAttempts, type AttemptsStore } from './attempts';
 import { openChoices, type Choices } from './choices';
+import { createFoldedPages, type FoldedPages } from './foldedPages';
 import { createPapers, type PapersStore } from './papers';
 import type { PresenceState } from './presence';
 import { openProfile, type ProfileStore } from './profile';
@@ -47,6 +48,7 @@ export interface Account {
   choices: Choices;
   index: QuestionIndexStore;
   texts: QuestionTexts;
+  foldedPages: FoldedPages;
   papers: PapersStore;
   images: ImageCache;
   /** Stops all work. What is unsent stays for the account's next sign-in. */
@@ -169,6 +171,7 @@ export async function openAccount(
     sittings,
     stopwatch,
     statsReplay: createStatsReplay(),
+    foldedPages: createFoldedPages(cache, index),
     async close() {
       sittings.stop();
       sync.stop();

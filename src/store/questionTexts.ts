@@ -25,13 +25,16 @@ export interface QuestionTexts {
   store: StoreApi<QuestionTextsState>;
   /** Current keys, good even before the index has been read. */
   keys: Keys;
-  list(): Promise<void>;
+  /** Learns which texts are on the device, and gives their ids. */
+  list(): Promise<ReadonlySet<string>>;
   /** Brings questions into memory from the device, and the rest from the server. */
   load(ids: readonly string[]): Promise<void>;
   /** Brings into memory those that are on the device. */
   loadFromDevice(ids: readonly string[]): Promise<void>;
   /** The same, but never rejects: it tells whether all of them were there. */
   findAllOnDevice(ids: readonly string[]): Promise<boolean>;
+  /** Gives those that are on the device, without holding them in memory. */
+  read(ids: readonly string[]): Promise<Question[]>;
   download(ids: readonly string[]): Promise<void>;
   keep(questions: readonly Question[]): Promise<void>;
 }
@@ -54,10 +57,12 @@ export function createQuestionTexts(
     ...deviceView(),
     damaged: 0,
   }));
-  let listing: Promise<void> | undefined;
+  let listing: Promise<ReadonlySet<string>> | undefined;
 
   const notInMemory = (ids: readonly string[]): string[] =>
     ids.filter(id => !inMemory.has(id));
+  const readStored = (ids: readonly string[]): Promise<Map<string, Question>> =>
+    shelf.read('question', ids, questionSchema);
 
   async function keep(questions: readonly Question[]): Promise<void> {
     await index.absorb(questions);
@@ -80,11 +85,7 @@ export function createQuestionTexts(
   async function loadFromDevice(ids: readonly string[]): Promise<void> {
     const wanted = notInMemory(ids);
     for (const batch of inBatches(wanted, MAX_IDS_PER_REQUEST)) {
-      for (const [id, question] of await shelf.read(
-        'question',
-        batch,
-        questionSchema,
-      )) {
+      for (const [id, question] of await readStored(batch)) {
         if (!inMemory.has(id)) inMemory.set(id, question);
       }
     }
@@ -114,12 +115,17 @@ export function createQuestionTexts(
         .then(ids => {
           ids.forEach(id => onDevice.add(id));
           store.setState(deviceView());
+          return onDevice;
         })),
     async load(ids) {
       if (!(await findAllOnDevice(ids))) await download(notInMemory(ids));
     },
     loadFromDevice,
     findAllOnDevice,
+    async read(ids) {
+      const stored = await readStored(notInMemory(ids));
+      return ids.flatMap(id => inMemory.get(id) ?? stored.get(id) ?? []);
+    },
     download,
     keep,
   };

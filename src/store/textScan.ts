@@ -1,6 +1,6 @@
 import { matchesTerms, type Terms } from '../../core/search/matching';
 import type { Cancel, Clock } from '../services/deviceServices';
-import type { QuestionTexts } from './questionTexts';
+import type { FoldedReader } from './foldedReader';
 
 /** A tap waits no longer than this for the scan. */
 const SLICE_MS = 12;
@@ -22,7 +22,7 @@ export interface ScanListener {
 
 /** Looks through questions' text a slice at a time, reading it from the device as needed. */
 export function scanTexts(
-  texts: Pick<QuestionTexts, 'store' | 'loadFromDevice'>,
+  { peek, isOnDevice, load }: Omit<FoldedReader, 'readAhead'>,
   clock: Clock,
   { ids, terms, sealed }: TextQuery,
   { onFound, onFailure }: ScanListener,
@@ -34,16 +34,15 @@ export function scanTexts(
 
   function scanSlice(sliceMs: number): void {
     if (stopped) return;
-    const { peek, isOnDevice } = texts.store.getState();
     const deadline = clock.now() + sliceMs;
     let reading: Promise<void> | undefined;
     for (let id = ids[next]; id && clock.now() < deadline; id = ids[++next]) {
-      const question = peek(id);
-      if (question) {
-        if (matchesTerms(question, terms, sealed.has(id))) found.push(id);
+      const text = peek(id);
+      if (text) {
+        if (matchesTerms(text, terms, sealed.has(id))) found.push(id);
       } else if (next >= readUpTo && isOnDevice(id)) {
         readUpTo = next + QUESTIONS_PER_READ;
-        reading = texts.loadFromDevice(ids.slice(next, readUpTo));
+        reading = load(ids.slice(next, readUpTo));
         break;
       }
     }

@@ -15,7 +15,12 @@ import {
   snippetOf,
   type TextRun,
 } from '../../core/search/highlight';
-import { matchesTerms, narrows, termsOf } from '../../core/search/matching';
+import {
+  foldQuestion,
+  matchesTerms,
+  narrows,
+  termsOf,
+} from '../../core/search/matching';
 import { newFilterNameSchema } from '../../core/search/savedFilters';
 import { finishedAttempt, keysAtA } from './sittings';
 
@@ -25,7 +30,7 @@ const question = {
   commentary: "Il beta-bloccante riduce lo stress sull'intima.",
 };
 const finds = (query: string, sealed = false) =>
-  matchesTerms(question, termsOf(query), sealed);
+  matchesTerms(foldQuestion(question), termsOf(query), sealed);
 const marked = (runs: TextRun[] = []) =>
   runs.filter(run => run.matched).map(run => run.text);
 const awkwardText = fc.string({
@@ -60,7 +65,7 @@ describe('free text', () => {
   test('a narrower query finds nothing that the wider one missed', () => {
     fc.assert(
       fc.property(awkwardText, fc.nat(9), awkwardText, (stem, cut, other) => {
-        const text = { stem, options: [], commentary: '' };
+        const text = foldQuestion({ stem, options: [], commentary: '' });
         const terms = termsOf(stem.slice(cut).replace(/\p{Cs}/gu, ''));
         expect(matchesTerms(text, terms, false)).toBe(true);
         const earlier = termsOf(other.slice(0, 2));

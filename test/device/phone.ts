@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { termsOf } from '../../core/search/matching';
+import { createFoldedReader } from '../../src/store/foldedReader';
 import { launchRuntime, type Runtime } from '../../src/store/runtime';
+import { scanTexts } from '../../src/store/textScan';
 import { Network, type MemoryBackend } from '../memoryApi';
 import { FakeFolder, FakeStorage } from './fakeStorage';
 import type { ManualClock } from './manualClock';
@@ -124,6 +127,23 @@ export class Phone {
     this.account.sittings.attend({ attemptId: id, onQuestion: true });
     await this.clock.advance(0);
     return id;
+  }
+
+  /** Each call of the result gives what a finished scan of these questions finds. */
+  openSearch(ids: string[]) {
+    const { foldedPages, texts } = this.account;
+    const reader = createFoldedReader(foldedPages, texts);
+    return async (text: string) => {
+      let found: readonly string[] | undefined;
+      scanTexts(
+        reader,
+        this.clock,
+        { ids, terms: termsOf(text), sealed: new Set() },
+        { onFound: (soFar, done) => done && (found = soFar), onFailure() {} },
+      );
+      await this.clock.advance(0);
+      return found;
+    };
   }
 
   /** Gives these answers to the first questions. */

@@ -127,6 +127,11 @@ describe('the storage of release 1.0', () => {
     expect(texts.store.getState().peek('q1').stem).toBe('Domanda 1');
   });
 
+  test('finds a word in its texts, which no page holds yet', async () => {
+    const search = phone.openSearch(['q0', 'q1', 'q2']);
+    expect(await search('DOMANDA 1')).toEqual(['q1']);
+  });
+
   test('opens a downloaded paper by its password, with its images', async () => {
     const { papers } = phone.account;
     expect(papers.store.getState().gates.get('first').failures).toBe(1);

@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-import type { Question } from '../../core/records/content';
+import type { FoldedText } from '../../core/search/matching';
 import { scanTexts } from '../../src/store/textScan';
 import { ManualClock } from './manualClock';
 
@@ -8,22 +7,20 @@ const ids = Array.from({ length: 500 }, (_, i) => `q${i}`);
 /** Every tenth question holds the word. q10 is damaged, and q20 was never downloaded. */
 function scan({ readable = true } = {}) {
   const clock = new ManualClock();
-  const inMemory = new Map<string, Question>();
+  const inMemory = new Map<string, FoldedText>();
   const isOnDevice = (id: string) => id !== 'q20';
   let workedMs = 0;
   const texts = {
-    store: createStore(() => ({
-      isOnDevice,
-      peek(id: string) {
-        workedMs++;
-        return inMemory.get(id);
-      },
-    })),
-    async loadFromDevice(wanted: readonly string[]) {
+    isOnDevice,
+    peek(id: string) {
+      workedMs++;
+      return inMemory.get(id);
+    },
+    async load(wanted: readonly string[]) {
       if (!readable) throw new Error('Storage cannot be read');
       for (const id of wanted.filter(id => isOnDevice(id) && id !== 'q10')) {
-        const stem = id.endsWith('0') ? 'Aorta' : 'Mitrale';
-        inMemory.set(id, { stem, options: [''], commentary: '' } as Question);
+        const asked = id.endsWith('0') ? 'aorta' : 'mitrale';
+        inMemory.set(id, { asked, commentary: '' });
       }
     },
   };
