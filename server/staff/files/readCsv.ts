@@ -28,10 +28,20 @@ const LENIENT: Options = {
 const LOST_SIGN =
   /\?[-\p{Ll}\d/]|(?:^|[\s(])\? ?\d|[-(]\?|^\?|\s\? \p{Ll}|[ˆ˜]|\p{Ll}[ŠŽ]|\sŠ\s/u;
 
-function lostSigns(cells: readonly string[]): Row['faults'] {
+/** What an accent and the sign after it, as in È… or SÌ», happen to spell in UTF-8. */
+const FUSED_SIGNS =
+  /(?![ȘșȚțɑəɛɜɣ])[\u0311-\u033F\u0200-\u027F\u0480-\u0FFF\u8000-\uCFFF\p{Cn}]|[DLNRST]\u0305/u;
+
+/** A file that names its encoding, or has one sound accent, was not saved as plain "CSV". */
+function signOfLoss(encoding: string, text: string): RegExp | undefined {
+  if (encoding === 'cp1252') return LOST_SIGN;
+  return encoding === 'utf-8' && !/[À-ÿ]/.test(text) ? FUSED_SIGNS : undefined;
+}
+
+function lostSigns(cells: readonly string[], sign: RegExp): Row['faults'] {
   return cells.flatMap((cell, column) => {
     const text = cell.replace(/https?:\S+/g, '');
-    const at = text.search(LOST_SIGN);
+    const at = text.search(sign);
     if (at < 0) return [];
     return {
       column,
@@ -59,6 +69,7 @@ export async function readCsv(
 ): Promise<Table> {
   const file = await readText(path);
   const text = file.text.replace(SEPARATOR_HINT, '');
+  const sign = signOfLoss(file.encoding, text);
   const rows: Row[] = [];
   let number = 0;
 
@@ -70,7 +81,7 @@ export async function readCsv(
       rows.push({
         place,
         cells,
-        faults: file.isUnicode ? [] : lostSigns(cells),
+        faults: sign ? lostSigns(cells, sign) : [],
       });
       checkRowCount(rows.length);
     }
@@ -93,6 +104,6 @@ export async function readCsv(
     name: basename(path),
     rows,
     pictures: [],
-    kind: file.isUnicode ? 'csv' : 'plain csv',
+    kind: file.encoding === 'cp1252' ? 'plain csv' : 'csv',
   };
 }

@@ -4,37 +4,29 @@ import { StaffError } from '../findings';
 import { MAX_FILE_MB } from '../limits';
 import { readBytes } from './readBytes';
 
-/** The detector's name for each encoding that Excel and Notepad write, and the decoder's. */
-const DECODERS = new Map([
-  ['utf-8', 'utf8'],
-  ['utf-8-sig', 'utf8'],
-  ['utf-16', 'utf16'],
-  ['utf-16-le', 'utf16le'],
-  ['utf-16-be', 'utf16be'],
-  ['cp1252', 'cp1252'],
-]);
+/** What Excel and Notepad write. "sig" says that the file names its own encoding. */
+const ENCODINGS = [
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'cp1252',
+];
 
-export interface TextFile {
-  text: string;
-  /** False for Excel's plain "CSV", which has no room for signs such as ≥. */
-  isUnicode: boolean;
-}
-
-export async function readText(path: string): Promise<TextFile> {
+export async function readText(
+  path: string,
+): Promise<{ text: string; encoding: string }> {
   const bytes = await readBytes(path, MAX_FILE_MB);
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings: [...DECODERS.keys()],
+    includeEncodings: ENCODINGS,
     compatNames: false,
     maxBytes: bytes.length,
   });
-  const decoder = DECODERS.get(encoding ?? '');
-  if (!decoder) {
+  if (!encoding) {
     throw new StaffError(
       `${path} does not hold text. Check that its name ends as it should, such as .xlsx for a workbook.`,
     );
   }
-  return {
-    text: iconv.decode(bytes, decoder),
-    isUnicode: decoder !== 'cp1252',
-  };
+  return { text: iconv.decode(bytes, encoding.replace('-sig', '')), encoding };
 }
