@@ -9,6 +9,7 @@ import { sha256Hex } from '../../core/sha256Hex';
 import { codeMail } from '../../server/mail/codeMail';
 import { Findings } from '../../server/staff/findings';
 import { checkRecords } from '../../server/staff/publishing/checkRecords';
+import { withDefaults } from '../../server/staff/publishing/jsonDefaults';
 import { jsonDraft } from '../../server/staff/publishing/jsonDraft';
 import {
   PHONE_IMAGE_TYPE,
@@ -22,8 +23,23 @@ import { printMail, type Backend } from './backend';
 import { pathOf, serveFiles, type Middleware, type PageFiles } from './page';
 import type { DevSettings } from './settings';
 
-function recordsOf({ content }: ContentSource): Required<Content> {
-  const draft = jsonDraft(content);
+/** The records that the staff tool would publish on top of `earlier`. */
+export function recordsOf(
+  content: unknown,
+  earlier: Required<Content>[],
+): Required<Content> {
+  const draft = withDefaults(jsonDraft(content), {
+    questions: new Map(
+      earlier
+        .flatMap(part => part.questions)
+        .map(record => [record.id, { record }]),
+    ),
+    simulations: new Map(
+      earlier
+        .flatMap(part => part.simulations)
+        .map(record => [record.id, record]),
+    ),
+  });
   const findings = new Findings();
   const subjects = checkRecords(draft.subjects, subjectSchema, findings);
   const questions = checkRecords(
@@ -64,7 +80,7 @@ async function contentFiles(
   }
 
   for (const source of sources) {
-    const records = recordsOf(source);
+    const records = recordsOf(source.content, parts);
     for (const question of records.questions) {
       question.images = await Promise.all(
         question.images.map(image => urlOf(image, source.imageFolder)),

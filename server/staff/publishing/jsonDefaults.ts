@@ -5,7 +5,11 @@ import type {
 import { instructionsFor } from '../instructions';
 import type { Draft, Entry } from './draft';
 import { fieldsOf, type Fields } from './jsonDraft';
-import type { StoredContent } from './storedContent';
+
+interface Published {
+  questions: ReadonlyMap<string, { record: AuthoredQuestion }>;
+  simulations: ReadonlyMap<string, AuthoredSimulation>;
+}
 
 function filled(
   entries: readonly Entry[],
@@ -23,7 +27,7 @@ function filled(
 /** What a record leaves out stays as it was published, or starts as it would from a sheet. */
 export function withDefaults(
   { subjects, questions, simulations }: Draft,
-  stored: StoredContent,
+  stored: Published,
 ): Draft {
   const inPapers = new Set(
     simulations.flatMap(({ given }) => fieldsOf(given)?.questionIds),
