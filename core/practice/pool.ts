@@ -3,11 +3,11 @@ import { isInBank } from '../entitlement';
 import type { Attempt } from '../records/attempt';
 import type { IndexEntry, QuestionIndex } from '../records/content';
 
-/** The questions of a simulation being sat, whose keys no screen may give away. */
-export function sealedQuestionIds(running: readonly Attempt[]): string[] {
-  return running.flatMap(attempt =>
-    attempt.kind === 'simulation' ? attempt.questionIds : [],
-  );
+/** The question ids of each simulation being sat, whose keys no screen may give away. */
+export function sealedPapers(running: readonly Attempt[]): string[][] {
+  return running
+    .filter(({ kind }) => kind === 'simulation')
+    .map(({ questionIds }) => questionIds);
 }
 
 export interface PoolOwner {

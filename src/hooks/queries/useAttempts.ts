@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { History } from '../../../core/analysis/history';
-import { sealedQuestionIds } from '../../../core/practice/pool';
+import { sealedPapers } from '../../../core/practice/pool';
 import type { Attempt } from '../../../core/records/attempt';
 import { useAccount } from '../useAccount';
 import { useStoreOnShow } from '../useStoreOnShow';
@@ -34,9 +34,9 @@ export function useRunningIds(kind: Attempt['kind']): string[] {
 
 /** Questions whose key, commentary and past results must stay hidden for now. */
 export function useSealedQuestionIds(): ReadonlySet<string> {
-  const ids = useStore(
+  const papers = useStore(
     useAccount().attempts.store,
-    useShallow(state => sealedQuestionIds(state.running)),
+    useShallow(state => sealedPapers(state.running)),
   );
-  return useMemo(() => new Set(ids), [ids]);
+  return useMemo(() => new Set(papers.flat()), [papers]);
 }

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { QuestionStats } from '../../../core/analysis/questionStats';
-import { practicePool, sealedQuestionIds } from '../../../core/practice/pool';
+import { practicePool, sealedPapers } from '../../../core/practice/pool';
 import type { IndexEntry } from '../../../core/records/content';
 import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useRuntime';
@@ -30,10 +30,11 @@ export function usePracticePool(): LoadState & {
   const account = useAccount();
   const favorites = useStoreOnShow(account.favorites.store, all => all);
   const { enrolled } = useProfile();
-  const sealedIds = useStoreOnShow(
+  const papers = useStoreOnShow(
     account.attempts.store,
-    useShallow(({ running }) => sealedQuestionIds(running)),
+    useShallow(({ running }) => sealedPapers(running)),
   );
+  const sealedIds = useMemo(() => papers.flat(), [papers]);
   const online = useIsOnline();
   const isOnDevice = useStoreOnShow(account.texts.store, texts =>
     online ? null : texts.isOnDevice,
