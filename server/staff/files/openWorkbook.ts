@@ -1,4 +1,4 @@
-import { Workbook } from 'exceljs';
+import type { Workbook } from 'exceljs';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { StaffError } from '../findings';
 import { MAX_FILE_MB, MAX_UNPACKED_WORKBOOK_MB, MEGABYTE } from '../limits';
@@ -33,8 +33,10 @@ function packWithoutNamesAndNotes(parts: Unzipped): ArrayBuffer {
 
 export async function openWorkbook(path: string): Promise<Workbook> {
   const bytes = await readBytes(path, MAX_FILE_MB);
+  // It takes as long to load as the rest of the tool, so only a workbook waits for it.
+  const { default: excel } = await import('exceljs');
   try {
-    return await new Workbook().xlsx.load(
+    return await new excel.Workbook().xlsx.load(
       packWithoutNamesAndNotes(unpack(bytes, path)),
       { ignoreNodes: UNREAD_NODES },
     );

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { readBytes } from '../files/readBytes';
 import { StaffError } from '../findings';
 import { MAX_IMAGE_MB, MAX_IMAGE_MEGAPIXELS } from '../limits';
@@ -17,6 +16,7 @@ export async function phoneImage(path: string): Promise<Buffer> {
       `${path} is damaged, or is not a PNG, JPEG, WebP, GIF or TIFF picture.`,
     );
   };
+  const { default: sharp } = await import('sharp');
   const original = sharp(await readBytes(path, MAX_IMAGE_MB), {
     limitInputPixels: false,
   });
