@@ -1,8 +1,11 @@
+/** A lone space is left unmatched, which is several times quicker on prose. */
+export function singleSpaced(text: string): string {
+  return text.replace(/\s{2,}|[^\S ]/g, ' ');
+}
+
 /** Spacing, a final stop and capitals make no other answer, except in symbols such as Aa and AA. */
 function gistOf(option: string): string {
-  return option
-    .normalize('NFC')
-    .replace(/\s+/g, ' ')
+  return singleSpaced(option.normalize('NFC'))
     .trim()
     .replace(/[.;]$/, '')
     .replaceAll('’', "'")
@@ -16,6 +19,12 @@ export function positionsIn(
 ): number[] {
   const gists = others.map(gistOf);
   return options.map(option => gists.indexOf(gistOf(option)));
+}
+
+/** For each option, the first that is the same answer: itself, unless it is a repeat. */
+export function firstPositions(options: readonly string[]): number[] {
+  const gists = options.map(gistOf);
+  return gists.map(gist => gists.indexOf(gist));
 }
 
 export function isReordered(

@@ -11,7 +11,7 @@ import type { Findings } from '../findings';
 import { quoted } from '../wording';
 import { checkRecords, type Checked } from './checkRecords';
 import type { Draft } from './draft';
-import { positionsIn } from './options';
+import { firstPositions } from './options';
 import type { StoredContent } from './storedContent';
 
 export interface CheckedContent {
@@ -31,7 +31,7 @@ function checkWording(
   if ([stem, ...options].some(text => text?.trim() === '')) {
     findings.problem(place, 'its text or an option holds only spaces.');
   }
-  positionsIn(options, options).forEach((first, position) => {
+  firstPositions(options).forEach((first, position) => {
     if (first === position) return;
     findings.problem(
       place,

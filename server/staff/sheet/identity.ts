@@ -3,7 +3,7 @@ import { foldText } from '../../../core/foldText';
 import { contentIdSchema } from '../../../core/records/fields';
 import type { AuthoredQuestion } from '../../../core/records/content';
 import { sha256Hex } from '../../../core/sha256Hex';
-import { positionsIn } from '../publishing/options';
+import { positionsIn, singleSpaced } from '../publishing/options';
 import type { StoredContent } from '../publishing/storedContent';
 import type { Wording } from './shuffle';
 
@@ -11,7 +11,7 @@ type Text = Pick<AuthoredQuestion, 'stem' | 'options' | 'images'>;
 
 function idFromText({ stem, options, images }: Text): string {
   const plain = (text: string): string =>
-    text.replace(/\s+/g, ' ').replaceAll('’', "'");
+    singleSpaced(text).replaceAll('’', "'");
   const parts = [
     plain(stem),
     options.map(plain).sort(),

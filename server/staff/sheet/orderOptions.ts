@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Findings } from '../findings';
 import type { Entry } from '../publishing/draft';
-import { positionsIn } from '../publishing/options';
+import { firstPositions } from '../publishing/options';
 import type { StoredQuestion } from '../publishing/storedContent';
 import { counted } from '../wording';
 import type { SheetQuestion } from './sheetQuestion';
@@ -78,16 +78,15 @@ export function orderOptions(
 
   const entries = questions.map((question): Entry => {
     const { place, given, before } = question;
+    if (!isAtA && !before?.optionOrder) return question;
     // Faulty options stay put, so that their problem names the sheet's own letters.
-    if (
-      !isDeepStrictEqual(positionsIn(given.options, given.options), SHEET_ORDER)
-    )
+    if (!isDeepStrictEqual(firstPositions(given.options), SHEET_ORDER))
       return question;
-    if (before && (isAtA || before.optionOrder)) {
+    if (before) {
       kept++;
       return inPublishedOrder(question, before, findings);
     }
-    if (!isAtA || questions.length < FEWEST_TO_SHUFFLE) return question;
+    if (questions.length < FEWEST_TO_SHUFFLE) return question;
     if (namesOptionsByLetter(given)) {
       findings.note(
         `${place.label} (${given.id}) names options by letter, so it was not shuffled.`,
