@@ -30,6 +30,7 @@ export function FormPage({
   const hasPicture = useRoomForPicture();
   return (
     <Page
+      avoidKeyboard
       topBar={<TopBar title={title} onBack={navigation.goBack} />}
       contentStyle={formColumn}
     >

@@ -22,7 +22,7 @@ interface PageProps extends ScrollOptions {
   plain?: boolean;
   /** Off when the content is a PageList, or scrolls in some other way. */
   scroll?: boolean;
-  /** Off for a page with nothing to type in, which then opens sooner. */
+  /** For a page with a field in its content. Without it, a page opens sooner. */
   avoidKeyboard?: boolean;
   children: ReactNode;
 }
@@ -32,7 +32,7 @@ export function Page({
   footer,
   plain,
   scroll = true,
-  avoidKeyboard = true,
+  avoidKeyboard = false,
   children,
   ...scrollOptions
 }: PageProps): ReactElement {

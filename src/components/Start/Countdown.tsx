@@ -35,6 +35,7 @@ export function Countdown({
 
   return (
     <Page
+      avoidKeyboard
       topBar={topBar}
       scrollRef={scroll}
       footer={<StartActions start={start} simulationId={simulation.id} />}

@@ -27,7 +27,7 @@ export function SignInScreen({
   );
 
   return (
-    <Page contentStyle={formColumn}>
+    <Page avoidKeyboard contentStyle={formColumn}>
       <Welcome />
       {expired && <InlineMessage tone="caution" text={t('expired')} />}
       <CredentialFields form={form} onSubmit={submit} />

@@ -55,6 +55,7 @@ export function GoalEditorScreen({
 
   return (
     <Page
+      avoidKeyboard
       topBar={
         <TopBar
           title={t(goalId ? 'editor.edit' : 'editor.new')}

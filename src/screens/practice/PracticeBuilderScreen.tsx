@@ -28,6 +28,7 @@ export function PracticeBuilderScreen(): ReactElement {
 
   return (
     <Page
+      avoidKeyboard
       {...usePullToRefresh(state.refresh)}
       topBar={<BuilderTopBar />}
       footer={

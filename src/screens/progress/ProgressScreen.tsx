@@ -101,7 +101,6 @@ export function ProgressScreen(): ReactElement {
   return (
     <Page
       {...pull}
-      avoidKeyboard={false}
       topBar={<TopBar variant="large" title={t('title')} actions={actions} />}
     >
       {content()}

@@ -25,7 +25,6 @@ export function ResultScreen({
 
   return (
     <Page
-      avoidKeyboard={false}
       topBar={<TopBar title={t('title')} onBack={navigation.goBack} />}
       footer={
         attempt && (
