@@ -7,6 +7,7 @@ import { ClockControl } from './ClockControl';
 import { DayPicker } from './DayPicker';
 import { openFileFolder } from './fileFolder';
 import type { MovableClock } from './movableClock';
+import { pressAsFingerLifts } from './phoneTaps';
 import { openSecureStorage } from './secureStorage';
 
 /** react-native-web takes the window's size from the visual viewport, and the phone's window is the body. */
@@ -39,6 +40,7 @@ export async function launch(
     DayPicker,
   };
   fitViewportToPhone();
+  pressAsFingerLifts();
   await loadFonts();
   createRoot(document.getElementById('root') as HTMLElement).render(
     <>
