@@ -21,7 +21,12 @@ body {
 /* A covered screen keeps its size, as on a phone, or its list would lose its place. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* On a phone, a hidden layer is out of reach of the keyboard too. */
+[data-testid='layer'][aria-hidden='true'] {
+  content-visibility: hidden;
 }
 
 .day-picker {

@@ -11,7 +11,6 @@ import { useAccount } from '../hooks/useAccount';
 import { useTimeWarnings } from '../hooks/useTimeWarnings';
 import { SimulationStartScreen } from '../screens/exam/SimulationStartScreen';
 import { SittingScreen } from '../screens/exam/SittingScreen';
-import { SummaryScreen } from '../screens/exam/SummaryScreen';
 import { GoalEditorScreen } from '../screens/goals/GoalEditorScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { FavoritesScreen } from '../screens/practice/FavoritesScreen';
@@ -70,7 +69,6 @@ export function SignedInStack(): ReactElement {
           component={SimulationStartScreen}
         />
         <Stack.Screen name="Sitting" component={SittingScreen} />
-        <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="Subject" component={SubjectScreen} />
         <Stack.Screen name="AttemptReview" component={AttemptReviewScreen} />

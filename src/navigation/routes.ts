@@ -22,9 +22,8 @@ export type TabRoutes = {
 export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SimulationStart: { simulationId: string };
-  /** A running simulation or practice. */
+  /** A running simulation or practice, with its Summary. */
   Sitting: { attemptId: string };
-  Summary: { attemptId: string };
   Result: { attemptId: string };
   AttemptReview: { attemptId: string; subjectId?: string };
   Subject: { subjectId: string };

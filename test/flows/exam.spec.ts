@@ -73,6 +73,15 @@ test('a simulation, from its password to a submit tapped twice', async ({
     await expect(option(page, 0)).toBeChecked();
   });
 
+  await test.step('a double tap on a number answers nothing', async () => {
+    await button(page, 'Riepilogo').click();
+    await button(page, /^Domanda 32,/).dblclick();
+    await expect(questionHeading(page, 32)).toBeVisible();
+    await button(page, 'Riepilogo').click();
+    await expect(button(page, 'Domanda 32, in bianco, attuale')).toBeVisible();
+    await button(page, /^Domanda 1,/).click();
+  });
+
   await test.step('leaving asks first, and another simulation offers Resume', async () => {
     await button(page, 'Esci dalla prova').click();
     await expect(page.getByText('Il tempo continua a scorrere')).toBeVisible();

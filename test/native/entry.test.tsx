@@ -90,6 +90,19 @@ async function fill(label: string, text: string) {
 const openTab = (name: string) =>
   press(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
+/** Android's Back button, or the iOS swipe on a screen that holds itself open. */
+async function goBack() {
+  const { DeviceEventEmitter } = require('react-native');
+  await app.act(async () =>
+    Platform.OS === 'android'
+      ? DeviceEventEmitter.emit('hardwareBackPress')
+      : app.screen.UNSAFE_root.findAll(node => node.props.preventNativeDismiss)
+          .at(-1)
+          .props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
+  );
+  await settle();
+}
+
 function setOnline(online: boolean) {
   backend.network.offline = !online;
   return app.act(async () => phone.network.setConnected(online));
@@ -149,6 +162,11 @@ test('the phone entry sits an exam across a restart, and shows how it went', asy
 
   await press('button', 'Successiva');
   await press('radio', /^A\./);
+  await press('button', 'Riepilogo');
+  expect(app.screen.queryAllByRole('radio')).toEqual([]);
+  await goBack();
+  expect(await find('radio', /^A\./)).toBeChecked();
+  expect(app.screen.queryByText(/Il tempo continua/)).toBeNull();
   await press('button', 'Riepilogo');
   await press('button', 'Consegna');
   await press('button', 'Consegna la prova');

@@ -14,12 +14,14 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { Sheet, type SheetControls } from '../Sheet';
 import { UnseenNote } from './UnseenNote';
 
-/** Asks before a sitting is left, whether by its button, Android's Back or the iOS swipe. */
-export function LeaveGuard({
-  attempt,
-}: {
+interface LeaveGuardProps {
   attempt: SittingTerms;
-}): ReactElement {
+  /** Takes Back in place of the question, while there is something to close. */
+  onBack?: () => void;
+}
+
+/** Asks before a sitting is left, whether by its button, Android's Back or the iOS swipe. */
+export function LeaveGuard({ attempt, onBack }: LeaveGuardProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const navigation = useNavigation<SignedInNavigation>();
   const { sittings } = useAccount();
@@ -31,6 +33,7 @@ export function LeaveGuard({
     // A reset comes from the end of an attempt, and not from the user.
     if (isLeaving.current || action.type === 'RESET')
       navigation.dispatch(action);
+    else if (onBack) onBack();
     else setAsking(true);
   });
 

@@ -1,37 +1,32 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSitting, type SittingTerms } from '../../hooks/useSitting';
 import { MAX_LARGE_FONT_SCALE, scaled } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { StarButton } from '../StarButton';
 
 interface QuestionHeadingProps {
-  questionId: string;
-  number: number;
-  total: number;
-  marked: boolean;
+  attempt: SittingTerms;
+  position: number;
   onMark: () => void;
 }
 
-export const QuestionHeading = memo(function QuestionHeading({
-  questionId,
-  number,
-  total,
-  marked,
+export function QuestionHeading({
+  attempt: { id, questionIds },
+  position,
   onMark,
 }: QuestionHeadingProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
-  const place = t('questionOf', { number, total });
-  // A screen reader's focus stays on Next while the question changes.
-  useAnnouncement(place);
+  const marked = useSitting(id, sitting => sitting.marked[position]);
+  const number = position + 1;
   return (
     <View style={styles.row}>
       <AppText
         header
-        aria-label={place}
+        aria-label={t('questionOf', { number, total: questionIds.length })}
         variant="subheading"
         maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
         style={styles.title}
@@ -46,10 +41,10 @@ export const QuestionHeading = memo(function QuestionHeading({
         label={t('mark')}
         onPress={onMark}
       />
-      <StarButton questionId={questionId} />
+      <StarButton questionId={questionIds[position] ?? ''} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // The star lines up under the top bar's last icon.

@@ -17,13 +17,15 @@ import { SubmitButton } from './SubmitButton';
 const CROWDED_FONT_SCALE = 1.25;
 
 interface QuestionPagerProps {
-  attempt: SittingTerms & { isLast: boolean };
+  attempt: SittingTerms;
+  isLast: boolean;
   onSummary: () => void;
 }
 
 /** Previous and Next. On the last question, Next gives way to the end of the sitting. */
 export function QuestionPager({
   attempt,
+  isLast,
   onSummary,
 }: QuestionPagerProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
@@ -41,7 +43,7 @@ export function QuestionPager({
     disabled: isFirst,
     onPress: (): void => turn(-1),
   };
-  const onward = !attempt.isLast ? (
+  const onward = !isLast ? (
     <Button
       label={t('next')}
       trailingIcon={ChevronRight}

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Attempt } from '../../../core/records/attempt';
@@ -8,8 +8,8 @@ import { SheetCell } from './SheetCell';
 const GAP: number = scaled(6);
 /** Three digits and their margins, at the usual text size. */
 const NUMBER_WIDTH = 34;
-/** The screen opens with these, and draws the rest as it slides in. */
-const FIRST_CELLS = 42;
+/** Few enough that drawing them holds up no tap. */
+const CELLS_PER_STEP = 14;
 
 interface SheetGridProps {
   attempt: Pick<Attempt, 'answers' | 'marked' | 'position'>;
@@ -28,7 +28,11 @@ export function SheetGrid({ attempt, onOpen }: SheetGridProps): ReactElement {
   const columns = Math.floor((width + GAP) / (smallest + GAP));
   const pitch = Math.floor((width + GAP) / columns);
 
-  const drawn = useDeferredValue(attempt.answers.length, FIRST_CELLS);
+  const total = attempt.answers.length;
+  const [drawn, setDrawn] = useState(CELLS_PER_STEP);
+  useEffect(() => {
+    if (drawn < total) startTransition(() => setDrawn(drawn + CELLS_PER_STEP));
+  }, [drawn, total]);
 
   return (
     <View

@@ -1,5 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sheetCounts } from '../../../core/sitting/overview';
@@ -12,15 +12,12 @@ import { useCellFills, type CellState } from './SheetCell';
 const STATES: readonly CellState[] = ['answered', 'blank', 'marked'];
 
 /** How many questions are in each state, beside the look that the grid gives it. */
-export function SheetLegend({
+export const SheetLegend = memo(function SheetLegend({
   attemptId,
 }: {
   attemptId: string;
-}): ReactElement | null {
-  const { t } = useTranslation();
+}): ReactElement {
   const fills = useCellFills();
-  const counts = useSitting(attemptId, sheetCounts);
-  if (!counts) return null;
   return (
     <WrapRow accessible justify="space-between">
       {STATES.map(state => (
@@ -30,12 +27,25 @@ export function SheetLegend({
               <Flag size={10} color={brand.black} fill={brand.black} />
             )}
           </View>
-          <AppText variant="captionStrong" style={styles.count}>
-            {t(`sitting.summary.${state}`, { count: counts[state] })}
-          </AppText>
+          <StateCount attemptId={attemptId} state={state} />
         </View>
       ))}
     </WrapRow>
+  );
+});
+
+interface StateCountProps {
+  attemptId: string;
+  state: CellState;
+}
+
+function StateCount({ attemptId, state }: StateCountProps): ReactElement {
+  const { t } = useTranslation();
+  const count = useSitting(attemptId, sitting => sheetCounts(sitting)[state]);
+  return (
+    <AppText variant="captionStrong" style={styles.count}>
+      {t(`sitting.summary.${state}`, { count: count ?? 0 })}
+    </AppText>
   );
 }
 

@@ -8,12 +8,15 @@ import {
 import { ScrollView, View } from 'react-native';
 import { paletteStyles, space } from '../../theme';
 import { Page } from '../Page';
+import {
+  CoveredHeightContext,
+  useContentPadding,
+} from '../Page/contentPadding';
 import { PageBannerContext } from '../Page/PageBannerContext';
 
 interface SittingPageProps {
   topBar: ReactNode;
   footer: ReactNode;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -21,7 +24,6 @@ interface SittingPageProps {
 export function SittingPage({
   topBar,
   footer,
-  scrollRef,
   children,
 }: SittingPageProps): ReactElement {
   const styles = useStyles();
@@ -30,23 +32,10 @@ export function SittingPage({
   const [bannerRoom, setBannerRoom] = useState(0);
   return (
     <PageBannerContext value={null}>
-      <Page
-        plain
-        scroll={false}
-        avoidKeyboard={false}
-        topBar={topBar}
-        footer={footer}
-      >
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: space.md + bannerRoom },
-          ]}
-        >
+      <Page plain scroll={false} topBar={topBar} footer={footer}>
+        <CoveredHeightContext value={bannerRoom}>
           {children}
-        </ScrollView>
+        </CoveredHeightContext>
         <View
           onLayout={({ nativeEvent }) =>
             setBannerRoom(Math.max(bannerRoom, nativeEvent.layout.height))
@@ -60,13 +49,30 @@ export function SittingPage({
   );
 }
 
+interface SittingScrollProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The content of a SittingPage, which scrolls clear of its banner. */
+export function SittingScroll({
+  ref,
+  children,
+}: SittingScrollProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      ref={ref}
+      tabIndex={0}
+      contentContainerStyle={[styles.content, useContentPadding()]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const useStyles = paletteStyles(palette => ({
-  content: {
-    flexGrow: 1,
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingTop: space.xs,
-  },
+  content: { flexGrow: 1, gap: space.xs },
   banner: {
     position: 'absolute',
     left: 0,

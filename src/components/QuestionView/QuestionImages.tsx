@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useImageFile } from '../../hooks/queries/useImageFile';
@@ -10,7 +10,7 @@ import { ImageViewer } from '../ImageViewer';
 import { MissingImage } from '../ImageViewer/MissingImage';
 import { Tappable } from '../Tappable';
 
-export const QuestionImages = memo(function QuestionImages({
+export function QuestionImages({
   urls,
 }: {
   urls: readonly string[];
@@ -44,7 +44,7 @@ export const QuestionImages = memo(function QuestionImages({
       )}
     </View>
   );
-});
+}
 
 interface ThumbnailProps {
   url: string;

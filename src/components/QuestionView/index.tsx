@@ -34,10 +34,7 @@ export const QuestionView = memo(function QuestionView({
   const options = { question, answer, keyShown };
   return (
     <View style={styles.question}>
-      <AppText variant="reading">{question.stem}</AppText>
-      {question.images.length > 0 && (
-        <QuestionImages key={question.id} urls={question.images} />
-      )}
+      <Stem question={question} />
       {onAnswer ? (
         <AnswerOptions
           {...options}
@@ -55,6 +52,21 @@ export const QuestionView = memo(function QuestionView({
         <Commentary text={question.commentary} />
       )}
     </View>
+  );
+});
+
+const Stem = memo(function Stem({
+  question,
+}: {
+  question: Question;
+}): ReactElement {
+  return (
+    <>
+      <AppText variant="reading">{question.stem}</AppText>
+      {question.images.length > 0 && (
+        <QuestionImages key={question.id} urls={question.images} />
+      )}
+    </>
   );
 });
 

@@ -1,73 +1,56 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
-import { AnsweredBar } from '../../components/Exam/AnsweredBar';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { LeaveGuard } from '../../components/Exam/LeaveGuard';
-import { OpenQuestion } from '../../components/Exam/OpenQuestion';
-import { QuestionPager } from '../../components/Exam/QuestionPager';
-import { SittingPage } from '../../components/Exam/SittingPage';
-import { SittingTimer } from '../../components/Exam/SittingTimer';
-import { IconButton } from '../../components/IconButton';
-import { TopBar } from '../../components/TopBar';
+import { QuestionPage } from '../../components/Exam/QuestionPage';
+import { SpokenPlace } from '../../components/Exam/SpokenPlace';
+import { SummaryPage } from '../../components/Exam/SummaryPage';
+import { TapShield } from '../../components/Exam/TapShield';
+import { Layer } from '../../components/Layer';
 import { useAttention } from '../../hooks/useAttention';
 import { sittingTerms, useSitting } from '../../hooks/useSitting';
 import { useStayAwake } from '../../hooks/useStayAwake';
+import { ShowingContext } from '../../hooks/useStoreOnShow';
+import { useSummaryShowing } from '../../hooks/useSummaryShowing';
 import type { SignedInScreenProps } from '../../navigation/routes';
 
+/** The questions and their Summary. Both stay drawn, as a grid of 140 is too slow to draw at a tap. */
 export function SittingScreen({
   route,
   navigation,
 }: SignedInScreenProps<'Sitting'>): ReactElement | null {
-  const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const { attemptId } = route.params;
-  const attempt = useSitting(attemptId, sitting => ({
-    ...sittingTerms(sitting),
-    isLast: sitting.position === sitting.questionIds.length - 1,
-  }));
-  useAttention({ attemptId, onQuestion: true });
+  const attempt = useSitting(attemptId, sittingTerms);
+  const summary = useSummaryShowing();
+  const onSummary = useStore(summary, showing => showing === 'shown');
+  const openSummary = useCallback(() => summary.setState('shown'), [summary]);
+  const closeSummary = useCallback(() => summary.setState('hidden'), [summary]);
+  const isQuestionDrawn = useDeferredValue(true, false);
+  useAttention({ attemptId, onQuestion: !onSummary });
   useStayAwake();
 
-  const scroll = useRef<ScrollView>(null);
-
   if (!attempt) return null;
-  const { isLast } = attempt;
-  const openSummary = (): void => navigation.navigate('Summary', { attemptId });
   return (
     <>
-      <SittingPage
-        scrollRef={scroll}
-        topBar={
-          <TopBar
-            variant="band"
-            leading={
-              <IconButton
-                icon={X}
-                label={t(`${attempt.kind}.leave`)}
-                onPress={() => navigation.goBack()}
-              />
-            }
-            centre={<SittingTimer attempt={attempt} />}
-            actions={
-              <IconButton
-                icon={LayoutGrid}
-                label={t('summary.title')}
-                // The footer then has the same button, and a screen reader needs only one.
-                aria-hidden={isLast}
-                tabIndex={isLast ? -1 : 0}
-                onPress={openSummary}
-              />
-            }
-          >
-            <AnsweredBar onBand attemptId={attemptId} />
-          </TopBar>
-        }
-        footer={<QuestionPager attempt={attempt} onSummary={openSummary} />}
-      >
-        <OpenQuestion attempt={attempt} scrollRef={scroll} />
-      </SittingPage>
-      <LeaveGuard attempt={attempt} />
+      <Layer shown={!onSummary}>
+        <QuestionPage
+          attempt={attempt}
+          onSummary={openSummary}
+          onLeave={navigation.goBack}
+        />
+      </Layer>
+      <TapShield covered={onSummary} />
+      <Layer shown={onSummary}>
+        <ShowingContext value={summary}>
+          {(onSummary || isQuestionDrawn) && (
+            <SummaryPage attempt={attempt} onClose={closeSummary} />
+          )}
+        </ShowingContext>
+      </Layer>
+      <SpokenPlace attempt={attempt} onSummary={onSummary} />
+      <LeaveGuard
+        attempt={attempt}
+        onBack={onSummary ? closeSummary : undefined}
+      />
     </>
   );
 }
