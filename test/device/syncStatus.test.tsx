@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SyncStatus } from '../../src/components/SyncStatus';
 import { AccountContext } from '../../src/hooks/useAccount';
 import { RuntimeContext } from '../../src/hooks/useRuntime';
@@ -7,9 +7,8 @@ import { openSchool } from './school';
 
 const WAITING = 'I risultati saranno salvati quando sarai online';
 
-test('the banner tells a failing server from a phone that is offline', async () => {
+async function showBanner() {
   const { phone, clock } = await openSchool();
-  const id = await phone.startExam();
   render(
     <RuntimeContext value={phone.runtime}>
       <AccountContext value={phone.account}>
@@ -17,6 +16,12 @@ test('the banner tells a failing server from a phone that is offline', async () 
       </AccountContext>
     </RuntimeContext>,
   );
+  return { phone, clock };
+}
+
+test('the banner tells a failing server from a phone that is offline', async () => {
+  const { phone, clock } = await showBanner();
+  const id = await phone.startExam();
   async function bannerAfter(event: () => unknown) {
     await act(async () => {
       await event();
@@ -39,4 +44,12 @@ test('the banner tells a failing server from a phone that is offline', async () 
   ).toBe(`Server non disponibile · ${WAITING}`);
   phone.network.heal();
   expect(await bannerAfter(() => phone.setOffline(false))).toBeUndefined();
+});
+
+test('a deletion that was called off is told until the user closes it', async () => {
+  const { phone } = await showBanner();
+  act(() => phone.account.attempts.spared.setState(true));
+  expect(screen.getByText(/^Prova non eliminata/)).toBeTruthy();
+  fireEvent.press(screen.getByText('Chiudi'));
+  expect(screen.queryByText(/./)).toBeNull();
 });
