@@ -1,29 +1,18 @@
 import { endSimulation } from '../../core/sitting/answerSheet';
-import { startTestServer, type TestServer } from '../support/testServer';
 import {
   answeredRight,
-  newCandidate,
   newSitting,
-  publishPaper,
   QUESTION_IDS,
   regrade,
+  serverWithPaper,
   someoneWaits,
   statusCounts,
   times,
-  type User,
+  userForEachTest,
 } from './support';
 
-let server: TestServer;
-let user: User;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  await publishPaper(server.db);
-});
-beforeEach(async () => {
-  user = await newCandidate(server.url);
-});
-afterAll(() => server.stop());
+const server = serverWithPaper();
+const user = userForEachTest(server);
 
 const save = (attempt: unknown) => user.call('PUT /attempts', attempt);
 const stored = async (query = '') =>

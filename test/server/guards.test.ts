@@ -1,6 +1,5 @@
 import { sweepLapsed } from '../../server/accounts/sweep';
 import { TRIES_PER_NETWORK_MINUTE } from '../../server/routes/auth';
-import { startTestServer, type TestServer } from '../support/testServer';
 import { MINUTE } from '../support/time';
 import {
   dump,
@@ -8,23 +7,14 @@ import {
   newUser,
   PAPER,
   PASSWORD,
-  publishPaper,
+  serverWithPaper,
   statusCounts,
   times,
-  type User,
+  userForEachTest,
 } from './support';
 
-let server: TestServer;
-let user: User;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  await publishPaper(server.db);
-});
-beforeEach(async () => {
-  user = await newUser(server.url);
-});
-afterAll(() => server.stop());
+const server = serverWithPaper();
+const user = userForEachTest(server, newUser);
 
 const logIn = (email: string, password: string) =>
   user.call('POST /auth/login', { email, password });

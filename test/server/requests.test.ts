@@ -1,4 +1,3 @@
-import { startTestServer, type TestServer } from '../support/testServer';
 import {
   dump,
   httpClient,
@@ -7,19 +6,16 @@ import {
   newGoal,
   newSitting,
   PAPER,
-  publishPaper,
+  serverWithPaper,
   type User,
 } from './support';
 
-let server: TestServer;
+const server = serverWithPaper();
 let user: User;
 
 beforeAll(async () => {
-  server = await startTestServer();
-  await publishPaper(server.db);
   user = await newCandidate(server.url);
 });
-afterAll(() => server.stop());
 
 describe('a bad request is named, and changes nothing', () => {
   const sitting = newSitting();

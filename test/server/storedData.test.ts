@@ -2,7 +2,6 @@ import { openDatabase } from '../../server/db/database';
 import { startEnrolments } from '../../server/db/enrolments';
 import { migrate } from '../../server/db/migrate';
 import { createEmptyDatabase } from '../support/testDatabase';
-import { startTestServer, type TestServer } from '../support/testServer';
 import {
   clientWithToken,
   dump,
@@ -12,18 +11,12 @@ import {
   newUser,
   PAPER,
   PASSWORD,
-  publishPaper,
+  serverWithPaper,
   statusCounts,
   times,
 } from './support';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  await publishPaper(server.db);
-});
-afterAll(() => server.stop());
+const server = serverWithPaper();
 
 const dumpText = async () => (await dump(server.db)).join('\n');
 

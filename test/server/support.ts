@@ -12,6 +12,7 @@ import {
 import type { Database } from '../../server/db/database';
 import { rescoreAttempts } from '../../server/db/rescore';
 import type { Tables } from '../../server/db/tables';
+import { startTestServer, type TestServer } from '../support/testServer';
 
 export const PASSWORD = 'turno di notte';
 export const PAPER = 'prova';
@@ -74,6 +75,17 @@ export function publishPaper(db: Database) {
       )
       .execute();
   });
+}
+
+/** A server with the paper published, for all the tests of a file. Its fields are there once they run. */
+export function serverWithPaper() {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer());
+    await publishPaper(server.db);
+  });
+  afterAll(() => server.stop());
+  return server;
 }
 
 export async function regrade(
@@ -142,6 +154,15 @@ export async function newCandidate(url: string) {
   const user = await newUser(url);
   await user.call(`POST /simulations/${PAPER}/password-check`, {
     passwordHash: PAPER_HASH,
+  });
+  return user;
+}
+
+/** A new user for each test. */
+export function userForEachTest(server: TestServer, create = newCandidate) {
+  const user = {} as User;
+  beforeEach(async () => {
+    Object.assign(user, await create(server.url));
   });
   return user;
 }
