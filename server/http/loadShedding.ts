@@ -1,12 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
-import { unavailable } from './errors';
+import { WaitingRoom } from './waitingRoom';
 
-export const MAX_QUEUED_QUERIES = 1_000;
-
-/** Past capacity, requests pile up waiting for a connection. Newcomers are then turned away unread. */
+/** No more work starts once each database connection has its next query waiting. */
 export function shedLoad(app: FastifyInstance, { pool }: Database): void {
-  app.addHook('onRequest', (_request, _reply, done) =>
-    done(pool.waitingCount < MAX_QUEUED_QUERIES ? undefined : unavailable()),
-  );
+  const room = new WaitingRoom(() => pool.waitingCount >= pool.options.max);
+  app.server.on('connection', () => room.noteConnection());
+  app.addHook('onRequest', (_request, _reply, done) => room.enter(done));
 }

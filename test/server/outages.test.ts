@@ -3,31 +3,22 @@ import { tmpdir } from 'node:os';
 import { Client } from 'pg';
 import { endSimulation } from '../../core/sitting/answerSheet';
 import { openDatabase } from '../../server/db/database';
-import { MAX_QUEUED_QUERIES } from '../../server/http/loadShedding';
+import { MAX_WAITING } from '../../server/http/waitingRoom';
 import { administer } from '../support/testDatabase';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { startTestServer } from '../support/testServer';
 import {
   answeredRight,
   httpClient,
-  newCandidate,
   newSitting,
-  publishPaper,
+  serverWithPaper,
   someoneWaits,
   times,
+  userForEachTest,
   type User,
 } from './support';
 
-let server: TestServer;
-let user: User;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  await publishPaper(server.db);
-});
-beforeEach(async () => {
-  user = await newCandidate(server.url);
-});
-afterAll(() => server.stop());
+const server = serverWithPaper();
+const user = userForEachTest(server);
 
 const submitted = () => endSimulation(answeredRight(newSitting(), 0), 5_000);
 
@@ -94,18 +85,20 @@ test('while PostgreSQL is stopped, the server says to come back', async () => {
   expectUnavailable(reply);
 });
 
-test('past capacity a request is turned away at once', async () => {
+test('past capacity a request is turned away at once, and those before it are served', async () => {
   const { pool } = server.db;
   const busy = await times(pool.options.max, () => pool.connect());
-  const queue = times(MAX_QUEUED_QUERIES, async () =>
-    (await pool.connect()).release(),
-  );
+  const queries = times(pool.options.max, () => pool.query('select'));
+  const queue = times(MAX_WAITING, () => server.app.inject('/health'));
   const reply = await user.call('PUT /attempts', submitted());
   const stillQueued = pool.waitingCount;
   for (const connection of busy) connection.release();
-  await queue;
+  await queries;
 
   expectUnavailable(reply);
-  expect(stillQueued).toBe(MAX_QUEUED_QUERIES);
+  expect(stillQueued).toBe(pool.options.max);
+  expect(new Set((await queue).map(each => each.statusCode))).toEqual(
+    new Set([200]),
+  );
   expect((await user.call('GET /health')).status).toBe(200);
 });
