@@ -13,6 +13,8 @@ export interface Catalog {
   revision: number;
   subjects: Subject[];
   questions: ReadonlyMap<string, CatalogEntry>;
+  /** The questions that changed after a revision. */
+  changedAfter(revision: number): CatalogEntry[];
   simulations: ReadonlyMap<string, AuthoredSimulation>;
   bodies: SharedLoads<PackedJson>;
 }
@@ -54,15 +56,29 @@ async function loadCatalog(
     .select('revision')
     .executeTakeFirstOrThrow();
   const simulations = await db.selectFrom('simulations').selectAll().execute();
+  const questions = await loadEntries(db, previous);
   return {
     revision,
     subjects: await loadSubjects(db),
-    questions: await loadEntries(db, previous),
+    questions,
+    changedAfter: changeFinder(questions),
     simulations: new Map(
       simulations.map(row => [row.id, simulationFromRow(row)]),
     ),
     bodies: new SharedLoads(MAX_PACKED_BODIES),
   };
+}
+
+function changeFinder(
+  questions: Catalog['questions'],
+): Catalog['changedAfter'] {
+  const oldestFirst = [...questions.values()].sort(
+    (a, b) => a.revision - b.revision,
+  );
+  return since =>
+    oldestFirst.slice(
+      oldestFirst.findLastIndex(({ revision }) => revision <= since) + 1,
+    );
 }
 
 async function loadEntries(

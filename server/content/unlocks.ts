@@ -9,7 +9,7 @@ import { inUsersTurn, type SignedIn } from '../accounts/caller';
 import { isSameHash } from '../accounts/secrets';
 import { tooManyTries } from '../accounts/tryLimits';
 import type { Context } from '../context';
-import type { Queries } from '../db/database';
+import { preparedStatement, type Queries } from '../db/database';
 
 /** The right password releases the paper to this user for good. */
 export function tryPaperPassword(
@@ -57,15 +57,11 @@ export function tryPaperPassword(
   });
 }
 
-export async function hasUnlocked(
-  db: Queries,
-  uid: string,
-  simulationId: string,
-): Promise<boolean> {
-  const unlock = await db
-    .selectFrom('paper_unlocks')
-    .select('uid')
-    .where(eb => eb.and({ uid, simulation_id: simulationId }))
-    .executeTakeFirst();
-  return unlock !== undefined;
+const selectUnlocks = preparedStatement<[uid: string], { id: string }>(
+  'unlocks',
+  'select simulation_id as id from paper_unlocks where uid = $1',
+);
+
+export async function unlockedIds(db: Queries, uid: string): Promise<string[]> {
+  return (await selectUnlocks(db, uid)).map(({ id }) => id);
 }

@@ -8,7 +8,7 @@ import {
   subjectSchema,
 } from '../../core/records/content';
 import { contentIdSchema, removalSchema } from '../../core/records/fields';
-import { loadHoldings } from '../content/holdings';
+import { loadAttemptHoldings, loadHoldings } from '../content/holdings';
 import { loadQuestions } from '../content/questionText';
 import type { Routes } from '../context';
 import { packJson, sendPacked } from '../http/json';
@@ -81,10 +81,10 @@ export const questionRoutes: Routes = async (app, context) => {
     },
     async ({ caller, query: { since = 0 } }, reply) => {
       const catalog = await catalogs.atLeast(caller.contentRevision);
-      const changed = [...catalog.questions.values()].filter(
-        ({ revision }) => revision > since,
-      );
-      const holdings = await loadHoldings(
+      const changed = catalog.changedAfter(since);
+      // From 0 only finished attempts add to the bank, and an unlock does not.
+      const load = since === 0 ? loadAttemptHoldings : loadHoldings;
+      const holdings = await load(
         db,
         caller,
         catalog,

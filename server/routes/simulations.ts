@@ -16,7 +16,7 @@ import {
 import { contentIdSchema } from '../../core/records/fields';
 import type { Catalog } from '../content/catalog';
 import { loadQuestions } from '../content/questionText';
-import { hasUnlocked, tryPaperPassword } from '../content/unlocks';
+import { tryPaperPassword, unlockedIds } from '../content/unlocks';
 import type { Routes } from '../context';
 import { packJson, sendPacked } from '../http/json';
 import { answers } from '../http/openApi';
@@ -84,7 +84,8 @@ export const simulationRoutes: Routes = async (app, context) => {
     async (request, reply) => {
       const { uid, enrolled } = request.caller;
       const { catalog, simulation } = await open(request, request.params.id);
-      if (!(await hasUnlocked(db, uid, simulation.id))) throw paperLocked();
+      const unlocked = await unlockedIds(db, uid);
+      if (!unlocked.includes(simulation.id)) throw paperLocked();
       const body = await catalog.bodies.get(
         `paper ${simulation.id}`,
         async () =>
