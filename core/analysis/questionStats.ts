@@ -8,7 +8,7 @@ import type { History } from './history';
 
 export type QuestionStats = ReadonlyMap<string, QuestionStat>;
 
-function statAfter(
+export function statAfter(
   before: QuestionStat | undefined,
   questionId: string,
   outcome: Outcome,

@@ -37,13 +37,38 @@ type Sheet = Omit<
 const encoder = new Encoder();
 const decoder = new Decoder();
 
-export function attemptFromRow(row: AttemptRow, papers: Papers): Attempt {
+function wholeSheet(bytes: Uint8Array): Sheet {
+  return decoder.decode(bytes) as Sheet;
+}
+
+/** Stops after the answers. The stamps, times and marks, which are most of a sheet, are left empty. */
+export function sheetUpToAnswers(bytes: Uint8Array): Sheet {
+  const sheet: Record<string, unknown> = {
+    changedAt: [],
+    superseded: [],
+    spentMs: null,
+    marked: [],
+    struck: [],
+  };
+  // Past the byte that opens a small map, names and values take turns.
+  const items = decoder.decodeMulti(bytes.subarray(1));
+  for (const name of items) {
+    sheet[name as keyof Sheet] = items.next().value;
+    if (name === 'answers') break;
+  }
+  return sheet as Sheet;
+}
+
+export function attemptFromRow(
+  row: AttemptRow,
+  papers: Papers,
+  readSheet: (bytes: Uint8Array) => Sheet = wholeSheet,
+): Attempt {
   const questionIds =
     row.simulation_id === null
       ? row.question_ids
       : papers.get(row.simulation_id)?.questionIds;
   if (!questionIds) throw new Error(`Attempt ${row.id} has no paper`);
-  const sheet = decoder.decode(row.sheet) as Sheet;
   return {
     id: row.id,
     uid: row.uid,
@@ -53,12 +78,12 @@ export function attemptFromRow(row: AttemptRow, papers: Papers): Attempt {
     state: row.state,
     score: row.score,
     revision: row.revision,
-    ...sheet,
+    ...readSheet(row.sheet),
   };
 }
 
 export function attemptToRow(attempt: Attempt): AttemptRow {
-  // Spelled out, so that equal sheets are equal bytes.
+  // Spelled out, so that equal sheets are equal bytes, with the bulk after the answers.
   const sheet: Sheet = {
     startedAt: attempt.startedAt,
     submittedAt: attempt.submittedAt,

@@ -38,13 +38,16 @@ export function packJson(body: unknown): PackedJson {
   return { plain, gzipped: gzipSync(plain) };
 }
 
+export function sendJson(reply: FastifyReply, json: Buffer): void {
+  reply.type('application/json; charset=utf-8').send(json);
+}
+
 export function sendPacked(reply: FastifyReply, body: PackedJson): void {
-  reply.type('application/json; charset=utf-8');
   reply.header('vary', 'accept-encoding');
   // A header with weights is left for the compression plugin to negotiate.
   if (/\bgzip\s*(,|$)/.test(reply.request.headers['accept-encoding'] ?? '')) {
-    reply.header('content-encoding', 'gzip').send(body.gzipped);
+    sendJson(reply.header('content-encoding', 'gzip'), body.gzipped);
   } else {
-    reply.send(body.plain);
+    sendJson(reply, body.plain);
   }
 }

@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { historyOf } from '../../core/analysis/history';
-import { replayQuestionStats } from '../../core/analysis/questionStats';
 import {
   attemptSchema,
   attemptUploadSchema,
@@ -9,8 +7,10 @@ import {
 import { removalSchema } from '../../core/records/fields';
 import { inUsersTurn } from '../accounts/caller';
 import type { Routes } from '../context';
-import { DONE, doneSchema } from '../http/json';
+import { DONE, doneSchema, sendJson } from '../http/json';
 import { answers } from '../http/openApi';
+import { loadAnswerHistory } from '../stats/answerHistory';
+import { questionStatsJson } from '../stats/questionStatsJson';
 import { listAttemptChanges } from '../work/attemptChanges';
 import { isAttemptDeleted, markAttemptsDeleted } from '../work/attemptHistory';
 import { saveAttempt } from '../work/saveAttempt';
@@ -77,16 +77,19 @@ export const attemptRoutes: Routes = async (app, context) => {
   app.get(
     '/question-stats',
     {
+      // A stream would hold its megabytes until the next full collection.
+      compress: { syncThreshold: Infinity },
       schema: {
         summary: 'Each question’s record over the finished attempts',
         response: answers(z.array(questionStatSchema)),
       },
     },
-    async ({ sessionId, caller }) => {
-      const { questions } = await catalogs.atLeast(caller.contentRevision);
-      const all = await listAttemptChanges(context, sessionId, {});
-      const history = historyOf(all.filter(change => 'kind' in change));
-      return [...replayQuestionStats(history, questions).values()];
+    async ({ caller: { uid, contentRevision } }, reply) => {
+      const { questions, simulations } =
+        await catalogs.atLeast(contentRevision);
+      const history = await loadAnswerHistory(db, uid, simulations);
+      sendJson(reply, questionStatsJson(history, questions));
+      return reply;
     },
   );
 };
