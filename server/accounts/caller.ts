@@ -34,6 +34,11 @@ const selectCaller = preparedStatement<[sessionId: string], CallerRow>(
   `select ${CALLER_COLUMNS} from ${CALLER_TABLES} where sessions.id = $1`,
 );
 
+const selectUserLocked = preparedStatement<[uid: string], object>(
+  'lock user',
+  'select from users where uid = $1 for no key update',
+);
+
 export function signedOut(): Refusal {
   return new Refusal('signed_out', 'Sign in again');
 }
@@ -67,12 +72,7 @@ export async function lockUser(
   trx: Transaction<Tables>,
   uid: string,
 ): Promise<void> {
-  await trx
-    .selectFrom('users')
-    .select('uid')
-    .where('uid', '=', uid)
-    .forNoKeyUpdate()
-    .execute();
+  await selectUserLocked(trx, uid);
 }
 
 export interface SignedIn {

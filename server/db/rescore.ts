@@ -2,13 +2,25 @@ import { sql, type Transaction } from 'kysely';
 import { isFinished, type Attempt } from '../../core/records/attempt';
 import { withScore } from '../../core/sitting/answerSheet';
 import { attemptsHolding } from './attemptScan';
+import { preparedStatement } from './database';
 import type { Tables } from './tables';
 
-const KEYS_LOCK = sql.lit(140_210);
+const KEYS_LOCK = 140_210;
 
-/** Keeps a regrade out until the transaction ends. Taken before any user's row. */
-export async function holdKeys(trx: Transaction<Tables>): Promise<void> {
-  await sql`select pg_advisory_xact_lock_shared(${KEYS_LOCK})`.execute(trx);
+/** A row is filtered before it is locked, so the keys come first, as they do in a regrade. */
+const selectKeysAndUserLocked = preparedStatement<[uid: string], object>(
+  'hold keys and lock user',
+  `select from users
+   where uid = $1 and pg_advisory_xact_lock_shared(${KEYS_LOCK}) is not null
+   for no key update`,
+);
+
+/** Takes the user's turn, and keeps a regrade out until the transaction ends. */
+export async function holdKeysAndLockUser(
+  trx: Transaction<Tables>,
+  uid: string,
+): Promise<void> {
+  await selectKeysAndUserLocked(trx, uid);
 }
 
 export interface Rescoring {

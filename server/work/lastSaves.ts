@@ -1,38 +1,124 @@
+import { hash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import { LruMap } from 'toad-cache';
-import type { AttemptRow } from '../db/attemptRows';
+import {
+  isFinished,
+  type Attempt,
+  type AttemptUpload,
+} from '../../core/records/attempt';
+import {
+  MAX_PAPER_QUESTIONS,
+  OPTION_LETTERS,
+} from '../../core/records/content';
+import { changesOf, latestStamp } from '../../core/sitting/answerLog';
+import { blankAttempt } from '../../core/sitting/answerSheet';
+import { isSameSitting, mergeAttempt } from '../../core/sitting/merge';
+import { durationMsOf } from '../../core/sitting/timing';
+import { MAX_PHONES_REMEMBERED } from '../capacity';
+import type { Papers } from '../db/attemptRows';
+import { copyOf, type Copy } from './swapAttempt';
 
-/** A national cohort, with some to spare. */
-const MAX_PHONES_REMEMBERED = 25_000;
-/** A full paper's sheet is about 2.5 KB. */
-const MAX_SHEET_BYTES = 4_096;
+const CLEARED = OPTION_LETTERS.length;
 
-/** The sheet's bytes are kept as text: a replaced buffer is freed much later. */
-type KeptRow = Omit<AttemptRow, 'sheet'> & { sheet: string };
+interface LastSave extends Pick<
+  Attempt,
+  | 'id'
+  | 'uid'
+  | 'startedAt'
+  | 'durationMin'
+  | 'dataEpoch'
+  | 'elapsedSec'
+  | 'revision'
+> {
+  simulationId: string;
+  latestStamp: number;
+  changesHash: string;
+  sheetChecksum: number;
+}
+
+function hashOfChanges(attempt: Attempt, untilMs: number): string {
+  const changes = changesOf(attempt)
+    .filter(({ at }) => at <= untilMs)
+    .map(
+      ({ at, position, answer }) =>
+        (at * MAX_PAPER_QUESTIONS + position) * (CLEARED + 1) +
+        (answer ?? CLEARED),
+    );
+  return hash('sha256', new Float64Array(changes).sort(), 'base64');
+}
+
+/** Whether the upload leaves none of its sheet to be filled in from the stored copy. */
+function isWhole({ changedAt, struck, position }: AttemptUpload): boolean {
+  return ![changedAt, struck, position].includes(undefined);
+}
+
+function blankOf(last: LastSave, papers: Papers): Attempt {
+  const blank = blankAttempt({
+    id: last.id,
+    uid: last.uid,
+    simulationId: last.simulationId,
+    questionIds: papers.get(last.simulationId)?.questionIds ?? [],
+    startedAt: last.startedAt,
+    durationMin: last.durationMin,
+    filter: null,
+    feedback: 'end',
+    dataEpoch: last.dataEpoch,
+  });
+  return { ...blank, elapsedSec: last.elapsedSec, revision: last.revision };
+}
 
 /**
- * The running simulation as each sign-in last saved it through this process.
- * Only a guess at what is stored: the write that builds on it checks it.
+ * What each sign-in last saved of a running simulation through this process.
+ * Its next upload usually holds every answer of that one, which a hash is
+ * enough to tell, and the stored sheet then has nothing to add to the merge.
  */
 export class LastSaves {
-  private readonly rows: LruMap<KeptRow> = new LruMap(MAX_PHONES_REMEMBERED);
+  private readonly saves: LruMap<LastSave> = new LruMap(MAX_PHONES_REMEMBERED);
 
-  get(sessionId: string, attemptId: string): AttemptRow | undefined {
-    const row = this.rows.get(sessionId);
-    return row?.id === attemptId
-      ? { ...row, sheet: Buffer.from(row.sheet, 'latin1') }
+  /** The upload merged with the last save, at that one's revision. Nothing if it takes the stored sheet, or is no change. */
+  merge(
+    sessionId: string,
+    upload: AttemptUpload,
+    papers: Papers,
+  ): Copy | undefined {
+    const last = this.saves.get(sessionId);
+    if (
+      last?.id !== upload.id ||
+      upload.state !== 'in_progress' ||
+      !isWhole(upload)
+    ) {
+      return undefined;
+    }
+    const blank = blankOf(last, papers);
+    if (!isSameSitting(blank, upload)) return undefined;
+    const merged = copyOf(mergeAttempt(blank, upload));
+    const holdsEveryChange =
+      hashOfChanges(merged.attempt, last.latestStamp) === last.changesHash;
+    return holdsEveryChange && crc32(merged.row.sheet) !== last.sheetChecksum
+      ? merged
       : undefined;
   }
 
-  keep(sessionId: string, row: AttemptRow): void {
-    const isWorthKeeping =
-      row.state === 'in_progress' &&
-      row.simulation_id !== null &&
-      row.sheet.length <= MAX_SHEET_BYTES;
-    if (isWorthKeeping) {
-      const sheet = Buffer.from(row.sheet).toString('latin1');
-      this.rows.set(sessionId, { ...row, sheet });
-    } else {
-      this.rows.delete(sessionId);
+  keep(sessionId: string, { attempt, row }: Copy): void {
+    const stamp = latestStamp(attempt);
+    // No phone sends a filter with a simulation, or a stamp so large that hashing would round it.
+    const isOdd = attempt.filter !== null || stamp > durationMsOf(attempt);
+    if (attempt.simulationId === null || isFinished(attempt) || isOdd) {
+      this.saves.delete(sessionId);
+      return;
     }
+    this.saves.set(sessionId, {
+      id: attempt.id,
+      uid: attempt.uid,
+      simulationId: attempt.simulationId,
+      startedAt: attempt.startedAt,
+      durationMin: attempt.durationMin,
+      dataEpoch: attempt.dataEpoch,
+      elapsedSec: attempt.elapsedSec,
+      revision: attempt.revision,
+      latestStamp: stamp,
+      changesHash: hashOfChanges(attempt, stamp),
+      sheetChecksum: crc32(row.sheet),
+    });
   }
 }

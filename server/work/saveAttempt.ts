@@ -1,12 +1,10 @@
 import type { Transaction } from 'kysely';
 import { continueAttempt } from '../../core/access/admission';
 import type { Attempt, AttemptUpload } from '../../core/records/attempt';
-import { isSameSitting } from '../../core/sitting/merge';
 import {
   CALLER_COLUMNS,
   CALLER_TABLES,
   callerFromRow,
-  lockUser,
   signedOut,
   type CallerRow,
 } from '../accounts/caller';
@@ -14,7 +12,7 @@ import type { Catalog } from '../content/catalog';
 import type { Context } from '../context';
 import { attemptFromRow, type AttemptRow } from '../db/attemptRows';
 import { preparedStatement, type Queries } from '../db/database';
-import { holdKeys } from '../db/rescore';
+import { holdKeysAndLockUser } from '../db/rescore';
 import type { Tables } from '../db/tables';
 import { insertAttempt } from './insertAttempt';
 import { copyOf, isUnchanged, swapAttempt, type Copy } from './swapAttempt';
@@ -44,30 +42,24 @@ export async function saveAttempt(
   context: Context,
   save: Save,
 ): Promise<Attempt> {
-  const { attempt, row } =
+  const saved =
     (await saveUnread(context, save)) ?? (await readAndSave(context, save));
-  context.lastSaves.keep(save.sessionId, row);
-  return attempt;
+  context.lastSaves.keep(save.sessionId, saved);
+  return saved.attempt;
 }
 
 /**
- * The usual save in mid-exam is one statement. The remembered copy may be
+ * The usual save in mid-exam is one statement. The remembered save may be
  * stale, so it decides nothing but a write, which the database checks.
  */
 async function saveUnread(
   { db, catalogs, lastSaves }: Context,
   { sessionId, upload }: Save,
 ): Promise<Copy | undefined> {
-  const last = lastSaves.get(sessionId, upload.id);
-  if (!last || upload.state !== 'in_progress') return undefined;
   // Any revision will do: a released paper is fixed, and a running attempt has no score.
-  const { simulations, questions } = await catalogs.atLeast(0);
-  const attempt = attemptFromRow(last, simulations);
-  if (!isSameSitting(attempt, upload)) return undefined;
-  const merged = copyOf(continueAttempt(attempt, upload, questions));
-  return isUnchanged(last, merged)
-    ? undefined
-    : swapAttempt(db, sessionId, last.revision, merged);
+  const { simulations } = await catalogs.atLeast(0);
+  const merged = lastSaves.merge(sessionId, upload, simulations);
+  return merged && swapAttempt(db, sessionId, merged.attempt.revision, merged);
 }
 
 /** A first save, a scored one and one that lost a race take their turn under locks. */
@@ -84,8 +76,7 @@ async function readAndSave(
       saved = await mergeIntoStored(db, found, save, catalog);
     }
     saved ??= await db.transaction().execute(async trx => {
-      await holdKeys(trx);
-      await lockUser(trx, found.uid);
+      await holdKeysAndLockUser(trx, found.uid);
       return saveInTurn(trx, save, catalog, now());
     });
   }
