@@ -12,7 +12,7 @@ import { answers } from '../http/openApi';
 import { loadAnswerHistory } from '../stats/answerHistory';
 import { questionStatsJson } from '../stats/questionStatsJson';
 import { listAttemptChanges } from '../work/attemptChanges';
-import { isAttemptDeleted, markAttemptsDeleted } from '../work/attemptHistory';
+import { deleteAttempt } from '../work/attemptHistory';
 import { saveAttempt } from '../work/saveAttempt';
 import { changesQuerySchema, recordParamsSchema } from './params';
 
@@ -63,13 +63,7 @@ export const attemptRoutes: Routes = async (app, context) => {
     },
     request =>
       inUsersTurn(db, request, async (trx, { uid }) => {
-        const { id } = request.params;
-        if (await isAttemptDeleted(trx, uid, id)) return DONE;
-        await trx
-          .deleteFrom('attempts')
-          .where(eb => eb.and({ uid, id }))
-          .execute();
-        await markAttemptsDeleted(trx, uid, [id]);
+        await deleteAttempt(trx, uid, request.params.id);
         return DONE;
       }),
   );

@@ -1,6 +1,6 @@
 import { sql, type Transaction } from 'kysely';
-import type { Queries } from '../db/database';
 import type { Tables } from '../db/tables';
+import { knownRecord } from './knownRecord';
 
 /** Reserves the user's next revisions, and gives the first. */
 export async function takeRevisions(
@@ -17,19 +17,6 @@ export async function takeRevisions(
   return last - count + 1;
 }
 
-export async function isAttemptDeleted(
-  db: Queries,
-  uid: string,
-  id: string,
-): Promise<boolean> {
-  const marker = await db
-    .selectFrom('deleted_attempts')
-    .select('id')
-    .where(eb => eb.and({ uid, id }))
-    .executeTakeFirst();
-  return marker !== undefined;
-}
-
 /** The markers tell other phones, and refuse whatever those still have queued. */
 export async function markAttemptsDeleted(
   trx: Transaction<Tables>,
@@ -42,4 +29,19 @@ export async function markAttemptsDeleted(
     select ${uid}, id, ${first} + nth - 1
     from unnest(${ids}::text[]) with ordinality as gone (id, nth)
   `.execute(trx);
+}
+
+export async function deleteAttempt(
+  trx: Transaction<Tables>,
+  uid: string,
+  sentId: string,
+): Promise<void> {
+  const known = await knownRecord(trx, 'attempts', uid, sentId);
+  if (known?.isDeleted) return;
+  const id = known?.id ?? sentId;
+  await trx
+    .deleteFrom('attempts')
+    .where(eb => eb.and({ uid, id }))
+    .execute();
+  await markAttemptsDeleted(trx, uid, [id]);
 }

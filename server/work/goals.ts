@@ -5,6 +5,7 @@ import { Refusal } from '../../core/refusal';
 import type { Caller } from '../accounts/caller';
 import type { Queries } from '../db/database';
 import type { Tables } from '../db/tables';
+import { knownRecord } from './knownRecord';
 
 type GoalRow = Selectable<Tables['goals']>;
 
@@ -37,19 +38,15 @@ async function goalUnlessDeleted(
   caller: Caller,
   id: string,
 ): Promise<Goal | undefined> {
-  const key = { uid: caller.uid, id };
-  const marker = await trx
-    .selectFrom('deleted_goals')
-    .select('id')
-    .where(eb => eb.and(key))
-    .executeTakeFirst();
-  if (marker) throw recordDeleted();
+  const known = await knownRecord(trx, 'goals', caller.uid, id);
+  if (!known) return undefined;
+  if (known.isDeleted) throw recordDeleted();
   const row = await trx
     .selectFrom('goals')
     .selectAll()
-    .where(eb => eb.and(key))
-    .executeTakeFirst();
-  return row && goalFromRow(row, caller);
+    .where(eb => eb.and({ uid: caller.uid, id: known.id }))
+    .executeTakeFirstOrThrow();
+  return goalFromRow(row, caller);
 }
 
 async function storeGoal(
@@ -79,10 +76,9 @@ export async function putGoal(
   caller: Caller,
   upload: GoalUpload,
 ): Promise<Goal> {
-  if (!(await goalUnlessDeleted(trx, caller, upload.id))) {
-    refuseIfErased(caller, upload.dataEpoch, upload.createdAt);
-  }
-  return storeGoal(trx, caller, upload);
+  const stored = await goalUnlessDeleted(trx, caller, upload.id);
+  if (!stored) refuseIfErased(caller, upload.dataEpoch, upload.createdAt);
+  return storeGoal(trx, caller, { ...upload, id: stored?.id ?? upload.id });
 }
 
 export async function patchGoal(
@@ -99,8 +95,9 @@ export async function patchGoal(
 export async function deleteGoal(
   trx: Transaction<Tables>,
   { uid }: Caller,
-  id: string,
+  sentId: string,
 ): Promise<void> {
+  const id = (await knownRecord(trx, 'goals', uid, sentId))?.id ?? sentId;
   await trx
     .deleteFrom('goals')
     .where(eb => eb.and({ uid, id }))

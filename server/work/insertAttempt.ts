@@ -3,7 +3,6 @@ import {
   admitAttempt,
   type RunningSimulation,
 } from '../../core/access/admission';
-import { recordDeleted } from '../../core/access/erasure';
 import type { Attempt, AttemptUpload } from '../../core/records/attempt';
 import type { Caller } from '../accounts/caller';
 import type { Catalog } from '../content/catalog';
@@ -14,7 +13,7 @@ import {
   attemptToRow,
 } from '../db/attemptRows';
 import type { Tables } from '../db/tables';
-import { isAttemptDeleted, takeRevisions } from './attemptHistory';
+import { takeRevisions } from './attemptHistory';
 
 /** Stores an attempt's first upload. The user's row is locked. */
 export async function insertAttempt(
@@ -24,8 +23,6 @@ export async function insertAttempt(
   catalog: Catalog,
   now: number,
 ): Promise<Attempt> {
-  if (await isAttemptDeleted(trx, caller.uid, upload.id)) throw recordDeleted();
-
   const isPractice = upload.kind === 'practice';
   const holdings = await (isPractice
     ? loadHoldings(trx, caller, catalog, upload.questionIds)

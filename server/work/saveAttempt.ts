@@ -1,5 +1,6 @@
 import type { Transaction } from 'kysely';
 import { continueAttempt } from '../../core/access/admission';
+import { recordDeleted } from '../../core/access/erasure';
 import type { Attempt, AttemptUpload } from '../../core/records/attempt';
 import {
   CALLER_COLUMNS,
@@ -15,6 +16,7 @@ import { preparedStatement, type Queries } from '../db/database';
 import { holdKeysAndLockUser } from '../db/rescore';
 import type { Tables } from '../db/tables';
 import { insertAttempt } from './insertAttempt';
+import { knownRecord } from './knownRecord';
 import { copyOf, isUnchanged, swapAttempt, type Copy } from './swapAttempt';
 
 interface Save {
@@ -102,6 +104,13 @@ async function saveInTurn(
   const found = await lookUp(trx, save);
   if (found.content_revision > catalog.revision) return undefined;
   if (found.state !== null) return mergeIntoStored(trx, found, save, catalog);
+
+  const known = await knownRecord(trx, 'attempts', found.uid, save.upload.id);
+  if (known?.isDeleted) throw recordDeleted();
+  if (known) {
+    const upload = { ...save.upload, id: known.id };
+    return saveInTurn(trx, { ...save, upload }, catalog, now);
+  }
   return copyOf(
     await insertAttempt(trx, callerFromRow(found), save.upload, catalog, now),
   );
