@@ -17,7 +17,7 @@ const RING_OFFSET = 5;
 
 interface SheetCellProps {
   position: number;
-  label: string;
+  words: Record<CellState | 'question' | 'current', string>;
   size: number;
   answered: boolean;
   marked: boolean;
@@ -27,7 +27,7 @@ interface SheetCellProps {
 
 export const SheetCell = memo(function SheetCell({
   position,
-  label,
+  words,
   size,
   answered,
   marked,
@@ -37,9 +37,15 @@ export const SheetCell = memo(function SheetCell({
   const styles = useStyles();
   const fills = useCellFills();
   const state = marked ? 'marked' : answered ? 'answered' : 'blank';
+  const facts = [
+    `${words.question} ${position + 1}`,
+    answered ? words.answered : words.blank,
+    marked && words.marked,
+    current && words.current,
+  ];
   return (
     <Tappable
-      aria-label={label}
+      aria-label={facts.filter(Boolean).join(', ')}
       onPress={() => onOpen(position)}
       style={[styles.cell, fills[state], { width: size, height: size }]}
     >
@@ -52,22 +58,29 @@ export const SheetCell = memo(function SheetCell({
         </View>
       )}
       {marked && answered && <View style={styles.answerMark} />}
-      {current && <View style={styles.ring} />}
+      {current && (
+        <View
+          style={[styles.ring, state === 'answered' && styles.edgelessRing]}
+        />
+      )}
     </Tappable>
   );
 });
 
 export const useCellFills = paletteStyles(palette => ({
-  answered: { backgroundColor: palette.main, borderColor: palette.main },
-  blank: { borderColor: palette.edge },
-  marked: { backgroundColor: palette.accent, borderColor: palette.onAccent },
+  answered: { backgroundColor: palette.main },
+  blank: { borderWidth: 1, borderColor: palette.edge },
+  marked: {
+    backgroundColor: palette.accent,
+    borderWidth: 1,
+    borderColor: palette.onAccent,
+  },
 }));
 
 const useStyles = paletteStyles(palette => ({
   cell: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
     borderRadius: CORNER,
   },
   flag: { position: 'absolute', top: 3, right: 3 },
@@ -86,4 +99,5 @@ const useStyles = paletteStyles(palette => ({
     borderRadius: CORNER + RING_OFFSET - 1,
     borderColor: palette.main,
   },
+  edgelessRing: { inset: 1 - RING_OFFSET },
 }));

@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     height: 16,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
     borderRadius: radius.xs,
   },
   count: { flexShrink: 1 },

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Answer } from '../../../core/records/attempt';
 import type { Question } from '../../../core/records/content';
-import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
+import { useIsSealed } from '../../hooks/queries/useAttempts';
 import { space } from '../../theme';
 import { AppText } from '../AppText';
 import { Commentary, SealedNote } from './Commentary';
@@ -29,7 +29,7 @@ export const QuestionView = memo(function QuestionView({
   struck = 0,
   revealed = !onAnswer,
 }: QuestionViewProps): ReactElement {
-  const sealed = useSealedQuestionIds().has(question.id);
+  const sealed = useIsSealed(revealed ? question.id : null);
   const keyShown = revealed && !sealed;
   const options = { question, answer, keyShown };
   return (
@@ -47,7 +47,7 @@ export const QuestionView = memo(function QuestionView({
         // Beside that attempt's score, even the earlier answer could tell the key.
         <ReviewedOptions {...options} answer={sealed ? null : answer} />
       )}
-      {revealed && sealed && <SealedNote />}
+      {sealed && <SealedNote />}
       {keyShown && question.commentary.trim() !== '' && (
         <Commentary text={question.commentary} />
       )}

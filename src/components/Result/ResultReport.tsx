@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { breakdownOf, coversAttempt } from '../../../core/analysis/breakdown';
 import type { Attempt } from '../../../core/records/attempt';
 import { allLoaded } from '../../hooks/queries/loadState';
-import { useQuestionIndex } from '../../hooks/queries/useQuestionIndex';
+import { useBreakdown } from '../../hooks/queries/useBreakdown';
 import { useSubjects } from '../../hooks/queries/useSubjects';
 import type { SignedInNavigation } from '../../navigation/routes';
 import { whenNoModalShows } from '../../store/modals';
@@ -28,36 +33,41 @@ function AfterModals({ children }: { children: ReactNode }): ReactNode {
 
 /** The score needs only the attempt, so it shows before anything else is read. */
 export function ResultReport({ attempt }: { attempt: Attempt }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation<SignedInNavigation>();
-  const { index, ...keys } = useQuestionIndex();
-  const load = allLoaded(keys, useSubjects());
-  const breakdown = breakdownOf(attempt, index);
-  const hasAllKeys = coversAttempt(breakdown, attempt);
-  const openReview = (subjectId: string): void =>
-    navigation.navigate('AttemptReview', { attemptId: attempt.id, subjectId });
-
   return (
     <>
-      <ScoreCard
-        attempt={attempt}
-        tally={hasAllKeys ? breakdown.tally : undefined}
-      />
+      <ScoreCard attempt={attempt} />
       {attempt.state === 'expired_submitted' && (
         <TimeRanOut attempt={attempt} onDeleted={() => navigation.goBack()} />
       )}
-      {hasAllKeys && load.status === 'ready' ? (
-        <AfterModals>
-          <SectionTitle title={t('result.weakest.title')} />
-          <WeakestSubjects kind={attempt.kind} breakdown={breakdown} />
-          <Deferred>
-            <ExamTechnique attempt={attempt} index={index} />
-            <SubjectScores breakdown={breakdown} onOpen={openReview} />
-          </Deferred>
-        </AfterModals>
-      ) : (
-        <NotReady {...load} />
-      )}
+      <AfterModals>
+        <Analysis attempt={attempt} />
+      </AfterModals>
+    </>
+  );
+}
+
+function Analysis({ attempt }: { attempt: Attempt }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<SignedInNavigation>();
+  const { breakdown, index, ...keys } = useBreakdown(attempt);
+  const load = allLoaded(keys, useSubjects());
+  const attemptId = attempt.id;
+  const openReview = useCallback(
+    (subjectId: string) =>
+      navigation.navigate('AttemptReview', { attemptId, subjectId }),
+    [navigation, attemptId],
+  );
+
+  if (!breakdown || load.status !== 'ready') return <NotReady {...load} />;
+  return (
+    <>
+      <SectionTitle title={t('result.weakest.title')} />
+      <WeakestSubjects kind={attempt.kind} breakdown={breakdown} />
+      <Deferred>
+        <ExamTechnique attempt={attempt} index={index} />
+        <SubjectScores breakdown={breakdown} onOpen={openReview} />
+      </Deferred>
     </>
   );
 }

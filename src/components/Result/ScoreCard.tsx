@@ -1,17 +1,19 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FULL_PAPER_QUESTIONS } from '../../../core/examFormat';
 import { changeFromPrevious } from '../../../core/analysis/series';
 import type { Attempt } from '../../../core/records/attempt';
-import { scoreText, type Tally } from '../../../core/scoring';
+import { scoreText } from '../../../core/scoring';
 import { useHistory } from '../../hooks/queries/useAttempts';
+import { useBreakdown } from '../../hooks/queries/useBreakdown';
 import { useAttemptTitle } from '../../hooks/useAttemptTitle';
 import { space } from '../../theme';
 import { durationText } from '../../utils/durationText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
+import { Deferred } from '../Deferred';
 import { TREND_LOOKS } from '../Progress/looks';
 import { SplitBar } from '../SplitBar';
 
@@ -35,13 +37,12 @@ function ChangeBadge({ attempt }: { attempt: Attempt }): ReactElement | null {
   );
 }
 
-interface ScoreCardProps {
-  attempt: Attempt;
-  /** Left out while the keys are still being read. */
-  tally?: Tally;
+function Outcomes({ attempt }: { attempt: Attempt }): ReactNode {
+  const { breakdown } = useBreakdown(attempt);
+  return breakdown && <SplitBar tally={breakdown.tally} />;
 }
 
-export function ScoreCard({ attempt, tally }: ScoreCardProps): ReactElement {
+export function ScoreCard({ attempt }: { attempt: Attempt }): ReactElement {
   const { t } = useTranslation();
   const titleOf = useAttemptTitle();
   const score = scoreText(attempt.score);
@@ -63,9 +64,13 @@ export function ScoreCard({ attempt, tally }: ScoreCardProps): ReactElement {
             {` / ${total}`}
           </AppText>
         </View>
-        <ChangeBadge attempt={attempt} />
+        <Deferred>
+          <ChangeBadge attempt={attempt} />
+        </Deferred>
       </View>
-      {tally && <SplitBar tally={tally} />}
+      <Deferred>
+        <Outcomes attempt={attempt} />
+      </Deferred>
     </Card>
   );
 }

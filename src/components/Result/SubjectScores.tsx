@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Breakdown } from '../../../core/analysis/breakdown';
 import { levelOf } from '../../../core/analysis/standing';
@@ -8,13 +8,17 @@ import {
   questionCountOf,
   scoreOf,
   scoreText,
+  type Tally,
 } from '../../../core/scoring';
 import { useSubjects } from '../../hooks/queries/useSubjects';
+import { useDrawnInSteps } from '../../hooks/useDrawnInSteps';
 import { percentText } from '../../utils/tallyText';
 import { Card } from '../Card';
 import { MeterRow } from '../MeterRow';
 import { STANDING_LOOKS } from '../Progress/looks';
 import { SectionTitle } from '../SectionTitle';
+
+const ROWS_PER_STEP = 4;
 
 interface SubjectScoresProps {
   breakdown: Breakdown;
@@ -34,29 +38,51 @@ export function SubjectScores({
       b.tally.correct - a.tally.correct ||
       byName(subjectName)(a, b),
   );
+  const drawn = useDrawnInSteps(subjects, ROWS_PER_STEP);
   return (
     <>
       <SectionTitle title={t('title')} />
       <Card>
-        {subjects.map(({ subjectId, tally }) => {
-          const name = subjectName(subjectId);
-          const score = scoreText(scoreOf(tally));
-          const total = questionCountOf(tally);
-          const percent = accuracyPercent(tally);
-          return (
-            <MeterRow
-              key={subjectId}
-              title={name}
-              caption={t('score', { score, total })}
-              figure={percentText(tally)}
-              value={percent / 100}
-              tone={STANDING_LOOKS[levelOf(tally)].bar}
-              aria-label={t('spoken', { name, score, total, percent })}
-              onPress={() => onOpen(subjectId)}
-            />
-          );
-        })}
+        {drawn.map(({ subjectId, tally }) => (
+          <SubjectScore
+            key={subjectId}
+            subjectId={subjectId}
+            name={subjectName(subjectId)}
+            tally={tally}
+            onOpen={onOpen}
+          />
+        ))}
       </Card>
     </>
   );
 }
+
+interface SubjectScoreProps {
+  subjectId: string;
+  name: string;
+  tally: Tally;
+  onOpen: (subjectId: string) => void;
+}
+
+const SubjectScore = memo(function SubjectScore({
+  subjectId,
+  name,
+  tally,
+  onOpen,
+}: SubjectScoreProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'result.subjects' });
+  const score = scoreText(scoreOf(tally));
+  const total = questionCountOf(tally);
+  const percent = accuracyPercent(tally);
+  return (
+    <MeterRow
+      title={name}
+      caption={t('score', { score, total })}
+      figure={percentText(tally)}
+      value={percent / 100}
+      tone={STANDING_LOOKS[levelOf(tally)].bar}
+      aria-label={t('spoken', { name, score, total, percent })}
+      onPress={() => onOpen(subjectId)}
+    />
+  );
+});

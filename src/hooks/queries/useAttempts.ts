@@ -40,3 +40,12 @@ export function useSealedQuestionIds(): ReadonlySet<string> {
   );
   return useMemo(() => new Set(papers.flat()), [papers]);
 }
+
+export function useIsSealed(questionId: string | null): boolean {
+  return useStore(
+    useAccount().attempts.store,
+    ({ running }) =>
+      questionId !== null &&
+      sealedPapers(running).some(paper => paper.includes(questionId)),
+  );
+}
