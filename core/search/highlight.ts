@@ -3,17 +3,18 @@ import type { Question } from '../records/content';
 import type { Terms } from './matching';
 
 const EXCERPT_LEAD = 40;
-const EXCERPT_LENGTH = 320;
 
 export interface TextRun {
   text: string;
   matched: boolean;
 }
 
-/** Part of an option, or of the commentary when `option` is null. */
+/** An option, or the commentary when `option` is null. */
 export interface Snippet {
   option: number | null;
-  runs: TextRun[];
+  text: string;
+  /** Those that the stem lacks. */
+  terms: Terms;
 }
 
 /** Splits published text, unchanged, into the runs that match and those between. */
@@ -47,8 +48,8 @@ export function highlight(text: string, terms: Terms): TextRun[] {
   }));
 }
 
-/** A few lines of `text`, from a word shortly before its first match. */
-export function excerpt(text: string, terms: Terms): TextRun[] {
+/** So many characters of `text`, from a word shortly before its first match. */
+export function excerpt(text: string, terms: Terms, length: number): TextRun[] {
   const line = text.replace(/\s+/g, ' ');
   const [first, second] = highlight(line, terms);
   const matchAt = first && second?.matched ? first.text.length : 0;
@@ -59,7 +60,7 @@ export function excerpt(text: string, terms: Terms): TextRun[] {
           line.lastIndexOf(' ', matchAt - EXCERPT_LEAD) + 1,
           matchAt - 2 * EXCERPT_LEAD,
         );
-  const end = start + EXCERPT_LENGTH;
+  const end = start + length;
   return highlight(
     `${start > 0 ? '…' : ''}${line.slice(start, end)}${end < line.length ? '…' : ''}`,
     terms,
@@ -83,7 +84,5 @@ export function snippetOf(
     const folded = foldText(text);
     return elsewhere.some(term => folded.includes(term));
   });
-  return source
-    ? { option: source.option, runs: excerpt(source.text, elsewhere) }
-    : null;
+  return source ? { ...source, terms: elsewhere } : null;
 }

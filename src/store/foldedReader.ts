@@ -3,15 +3,12 @@ import type { Cancel } from '../services/deviceServices';
 import type { FoldedPages, FoldedQuestion } from './foldedPages';
 import type { QuestionTexts } from './questionTexts';
 
-/** Storage fetches the next while one is being parsed. */
-const PAGES_AT_ONCE = 3;
-
 /** The folded texts, in memory for one visit to Search. */
 export interface FoldedReader {
   peek(id: string): FoldedText | undefined;
   isOnDevice(id: string): boolean;
-  /** Reads pages until it has these, and takes what they lack from the questions' own records. */
-  load(ids: readonly string[]): Promise<void>;
+  /** Reads pages until it has this one. If none does, its record is read, with those of the next. */
+  load(id: string, nextIds: readonly string[]): Promise<void>;
   readAhead(): Cancel;
 }
 
@@ -25,6 +22,8 @@ export function createFoldedReader(
 
   const isOnDevice = (id: string): boolean =>
     texts.store.getState().isOnDevice(id);
+  const isLacking = (id: string): boolean =>
+    !held.has(id) && !texts.store.getState().peek(id) && isOnDevice(id);
 
   function peek(id: string): FoldedText | undefined {
     const folded = held.get(id);
@@ -50,18 +49,21 @@ export function createFoldedReader(
 
   async function readWhile(isNeeded: () => boolean): Promise<void> {
     const unread = await (listing ??= pages.list());
+    // The latest questions are in the last pages or, on a new phone, in the first.
     while ((reading || unread.length > 0) && isNeeded())
-      await (reading ??= readPages(unread.splice(-PAGES_AT_ONCE)));
+      await (reading ??= readPages([
+        ...unread.splice(-1),
+        ...unread.splice(0, 1),
+      ]));
   }
 
   return {
     peek,
     isOnDevice,
-    async load(ids) {
-      const isLacking = (id: string): boolean =>
-        !held.has(id) && isOnDevice(id);
-      await readWhile(() => ids.some(isLacking));
-      await texts.loadFromDevice(ids.filter(isLacking));
+    async load(id, nextIds) {
+      await readWhile(() => isLacking(id));
+      if (isLacking(id))
+        await texts.loadFromDevice([id, ...nextIds].filter(isLacking));
     },
     readAhead() {
       let stopped = false;

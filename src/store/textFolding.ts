@@ -3,6 +3,7 @@ import { foldQuestion } from '../../core/search/matching';
 import type { Cancel, Clock } from '../services/deviceServices';
 import type { Account } from './account';
 import { fillsPage, type FoldedQuestion } from './foldedPages';
+import { inTurns, type Turn } from './inTurns';
 
 /** Few enough that a tap never waits for them. */
 const QUESTIONS_PER_SLICE = 25;
@@ -20,7 +21,7 @@ export interface TextFolding {
 
 async function foldLacking(
   { texts, foldedPages }: FoldingParts,
-  turn: () => Promise<void>,
+  turn: Turn,
 ): Promise<void> {
   const lacking = new Set(await texts.list());
   const sparsePages = new Map<string, string[]>();
@@ -56,23 +57,15 @@ export function createTextFolding(
   // `isOnDevice` is a new function whenever more text has come to the device.
   let foldedLibrary: unknown;
 
-  function run(): Cancel {
-    const library = store.getState().isOnDevice;
-    let stopped = library === foldedLibrary;
-    // A stopped run never gets its next turn.
-    const turn = (delayMs: number = 0): Promise<void> =>
-      new Promise(resolve =>
-        clock.schedule(() => stopped || resolve(), delayMs),
-      );
-    turn(SETTLE_MS)
-      .then(() => foldLacking(parts, turn))
-      .then(() => (foldedLibrary = library))
+  const run = (): Cancel =>
+    inTurns(clock, async turn => {
+      const library = store.getState().isOnDevice;
+      if (library === foldedLibrary) return;
+      await turn(SETTLE_MS);
       // Search reads the same storage, and shows its failure.
-      .catch(() => {});
-    return () => {
-      stopped = true;
-    };
-  }
+      await foldLacking(parts, turn).catch(() => {});
+      foldedLibrary = library;
+    });
 
   return {
     start() {

@@ -4,9 +4,9 @@ import type { FoldedReader } from './foldedReader';
 
 /** A tap waits no longer than this for the scan. */
 const SLICE_MS = 12;
-/** Enough for a screenful of any common word, which then shows sooner. */
-const FIRST_SLICE_MS = 3;
 const QUESTIONS_PER_READ = 100;
+/** More than show above a keyboard. A slice ends with these, to be drawn at once. */
+export const LEADING_MATCHES = 3;
 
 export interface TextQuery {
   ids: readonly string[];
@@ -29,20 +29,21 @@ export function scanTexts(
 ): Cancel {
   const found: string[] = [];
   let next = 0;
-  let readUpTo = 0;
+  let lastAskedFor: string | undefined;
   let stopped = false;
 
-  function scanSlice(sliceMs: number): void {
+  function scanSlice(): void {
     if (stopped) return;
-    const deadline = clock.now() + sliceMs;
+    let deadline = clock.now() + SLICE_MS;
     let reading: Promise<void> | undefined;
     for (let id = ids[next]; id && clock.now() < deadline; id = ids[++next]) {
       const text = peek(id);
       if (text) {
-        if (matchesTerms(text, terms, sealed.has(id))) found.push(id);
-      } else if (next >= readUpTo && isOnDevice(id)) {
-        readUpTo = next + QUESTIONS_PER_READ;
-        reading = load(ids.slice(next, readUpTo));
+        if (!matchesTerms(text, terms, sealed.has(id))) continue;
+        if (found.push(id) === LEADING_MATCHES) deadline = -Infinity;
+      } else if (id !== lastAskedFor && isOnDevice(id)) {
+        lastAskedFor = id;
+        reading = load(id, ids.slice(next + 1, next + QUESTIONS_PER_READ));
         break;
       }
     }
@@ -53,10 +54,10 @@ export function scanTexts(
   }
 
   function scanLater(): void {
-    clock.schedule(() => scanSlice(SLICE_MS), 0);
+    clock.schedule(scanSlice, 0);
   }
 
-  scanSlice(FIRST_SLICE_MS);
+  scanSlice();
   return () => {
     stopped = true;
   };

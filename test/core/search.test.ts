@@ -99,9 +99,11 @@ describe('highlights', () => {
   });
 
   test('an excerpt opens near a match that is deep in the text', () => {
-    const [lead, match] = excerpt(`${'parola '.repeat(200)}Aorta fine`, [
-      'aorta',
-    ]);
+    const [lead, match] = excerpt(
+      `${'parola '.repeat(200)}Aorta fine`,
+      ['aorta'],
+      200,
+    );
     expect(lead?.text).toMatch(/^…(parola ){1,8}$/);
     expect(match).toEqual({ text: 'Aorta', matched: true });
   });
@@ -110,10 +112,10 @@ describe('highlights', () => {
     expect(snippetOf(question, ['aorta'], false)).toBeNull();
     expect(snippetOf(question, ['aorta', 'fenta'], false)?.option).toBe(1);
     const snippet = snippetOf(question, ['stress'], false);
-    expect([snippet?.option, marked(snippet?.runs)]).toEqual([
-      null,
-      ['stress'],
-    ]);
+    expect([
+      snippet?.option,
+      marked(excerpt(snippet.text, snippet.terms, 200)),
+    ]).toEqual([null, ['stress']]);
   });
 });
 

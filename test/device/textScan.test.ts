@@ -16,7 +16,8 @@ function scan({ readable = true } = {}) {
       workedMs++;
       return inMemory.get(id);
     },
-    async load(wanted: readonly string[]) {
+    async load(first: string, nextIds: readonly string[]) {
+      const wanted = [first, ...nextIds];
       if (!readable) throw new Error('Storage cannot be read');
       for (const id of wanted.filter(id => isOnDevice(id) && id !== 'q10')) {
         const asked = id.endsWith('0') ? 'aorta' : 'mitrale';

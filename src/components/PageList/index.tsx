@@ -5,7 +5,6 @@ import {
 } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { space } from '../../theme';
 import { useContentPadding } from '../Page/contentPadding';
 
@@ -23,7 +22,6 @@ interface PageListProps<Item> extends Omit<
 export function PageList<Item>(listProps: PageListProps<Item>): ReactElement {
   return (
     <FlashList
-      renderScrollComponent={KeyboardAwareScrollView}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       // Or a row added at the top would arrive out of sight.

@@ -1,15 +1,15 @@
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { OPTION_LETTERS, type Question } from '../../../core/records/content';
-import {
-  excerpt,
-  snippetOf,
-  type TextRun,
-} from '../../../core/search/highlight';
-import { fonts, paletteStyles, space } from '../../theme';
+import { excerpt, snippetOf } from '../../../core/search/highlight';
+import type { Terms } from '../../../core/search/matching';
+import { fonts, paletteStyles, readableColumn, space } from '../../theme';
 import { AppText } from '../AppText';
 import { TermsContext } from './TermsContext';
+
+/** Three lines hold fewer characters than this for each point of the page's width. */
+const CHARACTERS_PER_POINT = 0.5;
 
 interface MatchedTextProps {
   question: Question;
@@ -25,9 +25,11 @@ export function MatchedText({
   const styles = useStyles();
   const terms = use(TermsContext);
   const snippet = snippetOf(question, terms, sealed);
-  const lines = (runs: TextRun[]): ReactElement => (
+  const width = Math.min(useWindowDimensions().width, readableColumn.maxWidth);
+  const length = Math.ceil(width * CHARACTERS_PER_POINT);
+  const lines = (whole: string, marked: Terms): ReactElement => (
     <AppText variant="readingSmall" numberOfLines={3}>
-      {runs.map(({ text, matched }, i) =>
+      {excerpt(whole, marked, length).map(({ text, matched }, i) =>
         matched ? (
           <Text key={i} style={styles.match}>
             {text}
@@ -40,7 +42,7 @@ export function MatchedText({
   );
   return (
     <>
-      {lines(excerpt(question.stem, terms))}
+      {lines(question.stem, terms)}
       {snippet && (
         <View style={styles.snippet}>
           <AppText variant="captionStrong" tone="quiet">
@@ -50,7 +52,7 @@ export function MatchedText({
                   letter: OPTION_LETTERS[snippet.option],
                 })}
           </AppText>
-          {lines(snippet.runs)}
+          {lines(snippet.text, snippet.terms)}
         </View>
       )}
     </>

@@ -1,53 +1,93 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
+  createContext,
   memo,
+  use,
   useCallback,
   useEffect,
   useMemo,
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
+  type Ref,
 } from 'react';
-import { useStore } from 'zustand';
-import type { QuestionStat } from '../../../core/records/attempt';
-import type { QuestionSearch } from '../../hooks/queries/useQuestionSearch';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { QuestionStats } from '../../../core/analysis/questionStats';
 import { useAccount } from '../../hooks/useAccount';
+import type { Matches, TextMatches } from '../../hooks/useTextMatches';
+import { LEADING_MATCHES } from '../../store/textScan';
 import { PageList } from '../PageList';
-import { QuestionRow } from '../QuestionRow';
 import { TermsContext } from '../QuestionRow/TermsContext';
-import { SkeletonCard } from '../Skeleton';
+import { FoundRow } from './FoundRow';
 
 /** The list lays out every row that it is given, so it gets them as it scrolls. */
 const ROWS_PER_PAGE = 50;
 
-interface SearchResultsProps extends Pick<
-  QuestionSearch,
-  'ids' | 'terms' | 'stats'
-> {
-  header: ReactElement;
-  whenEmpty: ReactElement | null;
+/** Goes past the list, which would measure itself again for each new header. */
+const HeadContext = createContext<ReactNode>(null);
+
+function Head(): ReactNode {
+  return use(HeadContext);
 }
 
-export const SearchResults = memo(function SearchResults({
+interface SearchResultsProps extends Pick<TextMatches, 'leading' | 'listed'> {
+  stats: QuestionStats;
+  whenEmpty: ReactElement | null;
+  /** Above the rows. */
+  children: ReactNode;
+}
+
+/** The leading rows are part of the header, so that a letter draws them without the list. */
+export function SearchResults({
+  leading,
+  listed,
+  stats,
+  whenEmpty,
+  children,
+}: SearchResultsProps): ReactElement {
+  const list = useRef<FlashListRef<string>>(null);
+  const words = leading.terms.join(' ');
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [words]);
+
+  const head = (
+    <TermsContext value={leading.terms}>
+      {children}
+      {leading.ids.slice(0, LEADING_MATCHES).map((id, place) => (
+        <FoundRow key={place} questionId={id} stat={stats.get(id)} />
+      ))}
+    </TermsContext>
+  );
+  return (
+    <HeadContext value={head}>
+      <ResultList {...listed} ref={list} stats={stats} whenEmpty={whenEmpty} />
+    </HeadContext>
+  );
+}
+
+interface ResultListProps
+  extends Matches, Pick<SearchResultsProps, 'stats' | 'whenEmpty'> {
+  ref: Ref<FlashListRef<string>>;
+}
+
+const ResultList = memo(function ResultList({
+  ref,
   ids,
   terms,
   stats,
-  header,
   whenEmpty,
-}: SearchResultsProps): ReactElement {
+}: ResultListProps): ReactElement {
   const { texts } = useAccount();
-  const list = useRef<FlashListRef<string>>(null);
-  const [hasMoved, setMoved] = useState(false);
   const words = terms.join(' ');
+  const [movedUnder, setMovedUnder] = useState<string>();
   const [scrolled, setScrolled] = useState({ words, rows: ROWS_PER_PAGE });
   const rows = scrolled.words === words ? scrolled.rows : ROWS_PER_PAGE;
-  const shown = useMemo(() => ids.slice(0, rows), [ids, rows]);
+  const data = useMemo(() => ids.slice(LEADING_MATCHES, rows), [ids, rows]);
 
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [words]);
-  // The scan reads the same storage, and shows its failure.
+  // The search reads the same storage, and shows its failure.
   useEffect(
-    () => void texts.loadFromDevice(shown).catch(() => {}),
-    [texts, shown],
+    () => void texts.loadFromDevice(ids.slice(0, rows)).catch(() => {}),
+    [texts, ids, rows],
   );
   const drawRow = useCallback(
     ({ item }: { item: string }) => (
@@ -59,37 +99,25 @@ export const SearchResults = memo(function SearchResults({
   return (
     <TermsContext value={terms}>
       <PageList
-        ref={list}
-        data={shown}
+        ref={ref}
+        data={data}
         keyExtractor={id => id}
         renderItem={drawRow}
+        renderScrollComponent={KeyboardAwareScrollView}
         keyboardDismissMode="on-drag"
-        onScroll={() => setMoved(true)}
-        // Rows past the screen would be redrawn, unseen, for every letter.
-        {...(!hasMoved && { drawDistance: 0 })}
-        onEndReached={() =>
-          setScrolled({ words, rows: shown.length + ROWS_PER_PAGE })
+        onScroll={({ nativeEvent }) =>
+          nativeEvent.contentOffset.y > 0 && setMovedUnder(words)
         }
+        // Rows past the screen would be redrawn, unseen, for every word.
+        {...(movedUnder !== words && {
+          drawDistance: 0,
+          maxItemsInRecyclePool: 1,
+        })}
+        onEndReached={() => setScrolled({ words, rows: rows + ROWS_PER_PAGE })}
         onEndReachedThreshold={2}
-        ListHeaderComponent={header}
+        ListHeaderComponent={Head}
         ListEmptyComponent={whenEmpty}
       />
     </TermsContext>
-  );
-});
-
-interface FoundRowProps {
-  questionId: string;
-  stat: QuestionStat | undefined;
-}
-
-const FoundRow = memo(function FoundRow(props: FoundRowProps): ReactElement {
-  const { store } = useAccount().texts;
-  const question = useStore(store, texts => texts.peek(props.questionId));
-  const onDevice = useStore(store, texts => texts.isOnDevice(props.questionId));
-  return !question && onDevice ? (
-    <SkeletonCard />
-  ) : (
-    <QuestionRow {...props} question={question} />
   );
 });

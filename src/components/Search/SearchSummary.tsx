@@ -1,15 +1,6 @@
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import X from 'lucide-react-native/icons/x';
-import {
-  createContext,
-  memo,
-  use,
-  useCallback,
-  useState,
-  type Context,
-  type ReactElement,
-} from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,38 +13,31 @@ import { useAccount } from '../../hooks/useAccount';
 import { useSavedFilters } from '../../hooks/useSavedFilters';
 import { space, TOUCH_TARGET } from '../../theme';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { StatusStrip } from '../StatusStrip';
 import { WrapRow } from '../WrapRow';
-import { SaveFilterSheet } from './SaveFilterSheet';
+import { FilterActions } from './FilterActions';
 
-interface SearchState {
+interface SearchSummaryProps {
+  form: UseFormReturn<SearchFilter>;
   filter: SearchFilter;
   /** Null while the search is under way. */
   found: number | null;
 }
 
-/** Goes past the list, which would measure itself again for each new header. */
-export const SearchStateContext: Context<SearchState> =
-  createContext<SearchState>({ filter: NO_FILTER, found: null });
-
 /** How many were found, what the search cannot see yet, and what to do with the filter. */
-export function SearchSummary({
-  onClear,
-}: {
-  onClear: () => void;
-}): ReactElement {
-  const { filter, found } = use(SearchStateContext);
+export const SearchSummary = memo(function SearchSummary({
+  form,
+  filter,
+  found,
+}: SearchSummaryProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'search' });
   const missing = useStore(
     useAccount().sync.backfill.store,
     state => state.missing,
   );
   const [saved] = useSavedFilters();
-  // Undefined until it is first asked for, so that typing does not redraw its form.
-  const [saving, setSaving] = useState<boolean>();
-  const askToSave = useCallback(() => setSaving(true), []);
-  const filtered = !isSameFilter(filter, NO_FILTER);
+  // The first letter's matches come before its buttons.
+  const filtered = useDeferredValue(!isSameFilter(filter, NO_FILTER));
   const savedAs = saved.find(other => isSameFilter(other.filter, filter));
   const count = found === null ? t('searching') : t('found', { count: found });
   return (
@@ -73,48 +57,8 @@ export function SearchSummary({
         >
           {savedAs ? `${savedAs.name} · ${count}` : count}
         </AppText>
-        {filtered && (
-          <FilterActions
-            isSaved={!!savedAs}
-            onSave={askToSave}
-            onClear={onClear}
-          />
-        )}
+        {filtered && <FilterActions form={form} isSaved={!!savedAs} />}
       </WrapRow>
-      {saving !== undefined && (
-        <SaveFilterSheet
-          filter={filter}
-          visible={saving}
-          onClose={() => setSaving(false)}
-        />
-      )}
-    </>
-  );
-}
-
-interface FilterActionsProps {
-  isSaved: boolean;
-  onSave: () => void;
-  onClear: () => void;
-}
-
-const FilterActions = memo(function FilterActions({
-  isSaved,
-  onSave,
-  onClear,
-}: FilterActionsProps): ReactElement {
-  const { t } = useTranslation('translation', { keyPrefix: 'search' });
-  return (
-    <>
-      {!isSaved && (
-        <Button
-          variant="text"
-          icon={BookmarkPlus}
-          label={t('saved.save')}
-          onPress={onSave}
-        />
-      )}
-      <Button variant="text" icon={X} label={t('clear')} onPress={onClear} />
     </>
   );
 });
