@@ -24,6 +24,8 @@ export interface ServerParts {
   settings: ServerSettings;
   mailer: Mailer;
   now(): number;
+  /** Without it, the first request loads the catalog. */
+  catalogs?: CatalogCache;
   logger?: FastifyServerOptions['logger'];
 }
 
@@ -37,6 +39,7 @@ export async function buildServer({
   settings,
   mailer,
   now,
+  catalogs = new CatalogCache(db),
   logger,
 }: ServerParts): Promise<FastifyInstance> {
   const app = Fastify({
@@ -59,7 +62,7 @@ export async function buildServer({
     db,
     settings,
     now,
-    catalogs: new CatalogCache(db),
+    catalogs,
     lastSaves: new LastSaves(),
     postMail: mailInBackground(app, mailer),
   };
@@ -76,6 +79,8 @@ export async function buildServer({
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
     threshold: 8 * KB,
+    // A stream would queue behind password hashes, and hold its reply until the next full collection.
+    syncThreshold: Infinity,
     globalDecompression: false,
   });
   await describeApi(app);

@@ -1,6 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import closeWithGrace from 'close-with-grace';
 import { buildServer } from './buildServer';
+import { CatalogCache } from './content/catalog';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { loggable } from './http/errors';
@@ -21,8 +22,12 @@ async function main(): Promise<void> {
   await unhurried.destroy();
 
   const db = openDatabase(environment.DATABASE_URL, DATABASE_TIME_LIMIT_MS);
+  // Before it listens, as a process may join in mid-exam.
+  const catalogs = new CatalogCache(db);
+  await catalogs.atLeast(0);
   const app = await buildServer({
     db,
+    catalogs,
     settings: {
       publicUrl: environment.PUBLIC_URL,
       tokenSecret: environment.TOKEN_SECRET,

@@ -71,8 +71,6 @@ export const attemptRoutes: Routes = async (app, context) => {
   app.get(
     '/question-stats',
     {
-      // A stream would hold its megabytes until the next full collection.
-      compress: { syncThreshold: Infinity },
       schema: {
         summary: 'Each question’s record over the finished attempts',
         response: answers(z.array(questionStatSchema)),
