@@ -113,7 +113,10 @@ const ResultList = memo(function ResultList({
           drawDistance: 0,
           maxItemsInRecyclePool: 1,
         })}
-        onEndReached={() => setScrolled({ words, rows: rows + ROWS_PER_PAGE })}
+        onEndReached={() =>
+          rows < ids.length &&
+          setScrolled({ words, rows: rows + ROWS_PER_PAGE })
+        }
         onEndReachedThreshold={2}
         ListHeaderComponent={Head}
         ListEmptyComponent={whenEmpty}
