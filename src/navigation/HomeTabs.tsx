@@ -9,16 +9,18 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from '../components/FloatingTabBar';
 import { useFoldingAhead } from '../hooks/useFoldingAhead';
+import { useTabsAhead } from '../hooks/useTabsAhead';
 import { SimulationsScreen } from '../screens/home/SimulationsScreen';
 import { PracticeBuilderScreen } from '../screens/practice/PracticeBuilderScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import type { TabRoutes } from './routes';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -26,47 +28,62 @@ const drawTabBar = (props: BottomTabBarProps): ReactElement => (
   <FloatingTabBar {...props} />
 );
 
-function tab(title: string, icon: LucideIcon): BottomTabNavigationOptions {
-  const Glyph = memo(icon);
-  return {
-    title,
-    tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
-  };
+type TabIcon = BottomTabNavigationOptions['tabBarIcon'];
+
+function tabIcon(Glyph: LucideIcon): TabIcon {
+  return ({ color, size }) => <Glyph color={color} size={size} />;
 }
+
+const ICONS: Record<keyof TabRoutes, TabIcon> = {
+  Simulations: tabIcon(ClipboardList),
+  Practice: tabIcon(Dumbbell),
+  Progress: tabIcon(ChartLine),
+  Review: tabIcon(BookOpenCheck),
+  Profile: tabIcon(UserRound),
+};
 
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'common.tabs' });
+  const lazy = !useTabsAhead();
   useFoldingAhead();
   return (
     <Tabs.Navigator
       backBehavior="history"
       tabBar={drawTabBar}
-      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <TabScene place={Object.keys(ICONS).indexOf(route.name)}>
+          {children}
+        </TabScene>
+      )}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarIcon: ICONS[route.name],
+      })}
     >
       <Tabs.Screen
         name="Simulations"
         component={SimulationsScreen}
-        options={tab(t('simulations'), ClipboardList)}
+        options={{ title: t('simulations') }}
       />
       <Tabs.Screen
         name="Practice"
         component={PracticeBuilderScreen}
-        options={tab(t('practice'), Dumbbell)}
+        options={{ title: t('practice') }}
       />
       <Tabs.Screen
         name="Progress"
         component={ProgressScreen}
-        options={tab(t('progress'), ChartLine)}
+        options={{ title: t('progress'), lazy }}
       />
       <Tabs.Screen
         name="Review"
         component={ReviewScreen}
-        options={tab(t('review'), BookOpenCheck)}
+        options={{ title: t('review'), lazy }}
       />
       <Tabs.Screen
         name="Profile"
         component={ProfileScreen}
-        options={tab(t('profile'), UserRound)}
+        options={{ title: t('profile') }}
       />
     </Tabs.Navigator>
   );

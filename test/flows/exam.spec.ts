@@ -140,7 +140,7 @@ test('time runs out under Summary, the confirmation, the image viewer and a form
   await button(page, /^Fissa un obiettivo/).click();
   await page.getByLabel('Città').fill('Padova');
   await phone.moveClock(30 * MINUTE);
-  await expect(page.getByText('Tempo scaduto')).toBeVisible();
+  await expect(page.getByText('Tempo scaduto', { exact: true })).toBeVisible();
   await button(page, 'Indietro').click();
   await expect(page.getByLabel('Città')).toHaveValue('Padova');
 

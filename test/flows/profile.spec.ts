@@ -166,7 +166,7 @@ test.describe('with a history', () => {
     await button(page, 'Elimina i dati').click();
     await tab(page, 'Simulazioni').click();
     await expect(
-      page.getByText('Inizia la tua prima simulazione'),
+      page.getByRole('heading', { name: 'Inizia la tua prima simulazione' }),
     ).toBeVisible();
     await expect.poll(idsOnPhone).toEqual([]);
     expect(await storedOn(phone)).not.toContain('addedAt');

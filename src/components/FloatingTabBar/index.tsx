@@ -3,21 +3,18 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { Platform, View, type Role } from 'react-native';
+import { View } from 'react-native';
 import {
   paletteStyles,
   radius,
   readableColumn,
   scaled,
   space,
-  usePalette,
 } from '../../theme';
-import { AppText } from '../AppText';
 import { FootFade } from '../FootFade';
-import { Tappable } from '../Tappable';
+import { TabButton } from './TabButton';
 
-/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
-const TAB_ROLE: Role = Platform.OS === 'ios' ? 'button' : 'tab';
+const fade = <FootFade />;
 
 /** Give it to the navigator as `tabBar={props => <FloatingTabBar {...props} />}`. */
 export function FloatingTabBar({
@@ -27,7 +24,6 @@ export function FloatingTabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -38,45 +34,18 @@ export function FloatingTabBar({
         { paddingBottom: Math.max(insets.bottom + space.xs, space.md) },
       ]}
     >
-      <FootFade />
+      {fade}
       <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const options = descriptors[route.key]?.options;
-          const focused = index === state.index;
-          const open = (): void => {
-            const press = navigation.emit({
-              type: 'tabPress',
-              target: route.key,
-              canPreventDefault: true,
-            });
-            if (!focused && !press.defaultPrevented) {
-              navigation.navigate(route.name, route.params);
-            }
-          };
-          return (
-            <Tappable
-              key={route.key}
-              role={TAB_ROLE}
-              aria-label={options?.title}
-              aria-selected={focused}
-              onPress={open}
-              style={styles.tab}
-            >
-              <View aria-hidden style={focused && styles.disc}>
-                {options?.tabBarIcon?.({
-                  focused,
-                  color: focused ? palette.onMain : palette.text,
-                  size: scaled(24),
-                })}
-              </View>
-              {!focused && (
-                <AppText variant="tab" numberOfLines={1} adjustsFontSizeToFit>
-                  {options?.title}
-                </AppText>
-              )}
-            </Tappable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            route={route}
+            title={descriptors[route.key]?.options.title}
+            drawIcon={descriptors[route.key]?.options.tabBarIcon}
+            focused={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
@@ -100,14 +69,5 @@ const useStyles = paletteStyles(palette => ({
     borderRadius: radius.sheet,
     backgroundColor: palette.card,
     boxShadow: palette.floatingShadow,
-  },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  disc: {
-    width: scaled(58),
-    height: scaled(58),
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: palette.main,
   },
 }));

@@ -7,8 +7,7 @@ import {
   isWithholding,
   statsNeedingAttention,
 } from '../../../core/practice/lists';
-import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
-import { useQuestionStats } from '../../hooks/queries/useQuestionStats';
+import { usePracticePool } from '../../hooks/queries/usePracticePool';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 
@@ -18,8 +17,12 @@ export function AttentionCard({
   onOpen: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { stats } = useQuestionStats();
-  const sealed = useSealedQuestionIds();
+  // The pool stands still while Progress is hidden, as it is when an exam is submitted.
+  const { stats, sealed: sealedEntries } = usePracticePool();
+  const sealed = useMemo(
+    () => new Set(sealedEntries.map(({ id }) => id)),
+    [sealedEntries],
+  );
   const count = useMemo(
     () => statsNeedingAttention(stats, sealed).length,
     [stats, sealed],

@@ -5,6 +5,7 @@ import type { SignedInNavigation } from '../../navigation/routes';
 import { Deferred } from '../Deferred';
 import { AccuracyChart } from './AccuracyChart';
 import { AttentionCard } from './AttentionCard';
+import { OnceShown } from './OnceShown';
 import { ScoreOverTime } from './ScoreOverTime';
 import { Standings } from './Standings';
 import { StudyNext } from './StudyNext';
@@ -23,12 +24,17 @@ export const ProgressReport = memo(function ProgressReport({
       <AttentionCard onOpen={() => navigation.navigate('NeedsAttention')} />
       <Deferred>
         <Standings subjects={progress.subjects} onOpen={openSubject} />
-        <Deferred>
-          <ScoreOverTime progress={progress} />
+        <OnceShown>
           <Deferred>
-            <AccuracyChart subjects={progress.subjects} onOpen={openSubject} />
+            <ScoreOverTime progress={progress} />
+            <Deferred>
+              <AccuracyChart
+                subjects={progress.subjects}
+                onOpen={openSubject}
+              />
+            </Deferred>
           </Deferred>
-        </Deferred>
+        </OnceShown>
       </Deferred>
     </>
   );

@@ -58,11 +58,15 @@ export function StudyNext({
     () => paperSharesOf(wholeHistory, index),
     [wholeHistory, index],
   );
-  const [first, ...others] = studyNext({
-    ...progress,
-    shares,
-    nameOf: subjectName,
-  });
+  const [first, ...others] = useMemo(
+    () => studyNext({ ...progress, shares, nameOf: subjectName }),
+    [progress, shares, subjectName],
+  );
+  const subjectId = first?.subjectId;
+  const plan = useMemo(
+    () => (subjectId ? suggestSet({ subjectId }) : null),
+    [suggestSet, subjectId],
+  );
   if (!first) return null;
 
   return (
@@ -77,7 +81,7 @@ export function StudyNext({
       <SuggestedSetButton
         look="hero"
         name={subjectName(first.subjectId)}
-        plan={suggestSet({ subjectId: first.subjectId })}
+        plan={plan}
       />
       {others.length > 0 && (
         <View style={styles.others}>

@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Search from 'lucide-react-native/icons/search';
-import Star from 'lucide-react-native/icons/star';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FinishedAttempt } from '../../../core/records/attempt';
@@ -11,23 +8,25 @@ import { NotReady } from '../../components/NotReady';
 import { Page } from '../../components/Page';
 import { PageList } from '../../components/PageList';
 import { AttemptCard } from '../../components/Review/AttemptCard';
-import { Segmented } from '../../components/Segmented';
+import {
+  KindSwitch,
+  type ListedKind,
+} from '../../components/Review/KindSwitch';
+import { ReviewShortcuts } from '../../components/Review/ReviewShortcuts';
 import { SkeletonRows } from '../../components/Skeleton';
-import { Tile, TileRow } from '../../components/Tile';
 import { TopBar } from '../../components/TopBar';
 import { useHistory } from '../../hooks/queries/useAttempts';
 import { useAttemptTitle } from '../../hooks/useAttemptTitle';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useTrickle } from '../../hooks/useTrickle';
 import type { SignedInNavigation } from '../../navigation/routes';
-
-const KINDS = ['all', 'simulation', 'practice'] as const;
 
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<SignedInNavigation>();
   const { history, status, refresh } = useHistory();
   const titleOf = useAttemptTitle();
-  const [kind, setKind] = useState<(typeof KINDS)[number]>('all');
+  const [kind, setKind] = useState<ListedKind>('all');
   // The attempt outlives the asking, so that the sheet keeps its words as it leaves.
   const [deletion, setDeletion] = useState<{
     attempt: FinishedAttempt;
@@ -72,7 +71,7 @@ export function ReviewScreen(): ReactElement {
     >
       <PageList
         {...usePullToRefresh(refresh)}
-        data={attempts}
+        data={useTrickle(attempts)}
         keyExtractor={attempt => attempt.id}
         renderItem={({ item }) => (
           <AttemptCard
@@ -83,34 +82,9 @@ export function ReviewScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <>
-            <TileRow>
-              <Tile
-                icon={Search}
-                label={t('common.search')}
-                onPress={() => navigation.navigate('Search')}
-              />
-              <Tile
-                icon={Star}
-                label={t('review.favorites')}
-                onPress={() => navigation.navigate('Favorites')}
-              />
-              <Tile
-                icon={CircleAlert}
-                label={t('review.needsAttention')}
-                onPress={() => navigation.navigate('NeedsAttention')}
-              />
-            </TileRow>
+            <ReviewShortcuts />
             {history.length > 0 && (
-              <Segmented
-                bare
-                label={t('review.kinds.label')}
-                options={KINDS.map(value => ({
-                  value,
-                  label: t(`review.kinds.${value}`),
-                }))}
-                value={kind}
-                onChange={setKind}
-              />
+              <KindSwitch value={kind} onChange={setKind} />
             )}
           </>
         }

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { useRuntime } from '../hooks/useRuntime';
+import { ShowingContext, type Showing } from '../hooks/useStoreOnShow';
+
+/** Lets the screen that covered the tabs slide away. */
+const SETTLE_MS = 400;
+const BETWEEN_TABS_MS = 50;
+
+interface TabSceneProps {
+  /** In the tab bar. */
+  place: number;
+  children: ReactNode;
+}
+
+/** Back from a sitting, a hidden tab catches up before it is opened. */
+export function TabScene({ place, children }: TabSceneProps): ReactElement {
+  const navigation = useNavigation();
+  const { clock } = useRuntime().services;
+  const [showing] = useState(() => createStore<Showing>(() => 'shown'));
+
+  useEffect(() => {
+    const tabs = navigation.getParent();
+    function catchUp(): void {
+      if (!tabs?.isFocused()) return;
+      showing.setState('resting');
+      showing.setState('shown');
+    }
+    return tabs?.addListener('focus', () =>
+      clock.schedule(catchUp, SETTLE_MS + place * BETWEEN_TABS_MS),
+    );
+  }, [navigation, clock, showing, place]);
+
+  return (
+    <ShowingContext value={showing}>
+      <View style={styles.scene}>{children}</View>
+    </ShowingContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Or a browser hands a hidden tab's "none" down to each of its elements.
+  scene: { flex: 1, pointerEvents: 'auto' },
+});
