@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { chosenTopics, withoutSubject } from '../../../core/practice/scope';
@@ -30,11 +30,7 @@ export function ScopeCard(props: ScopeProps): ReactElement {
   return (
     <>
       <Card style={styles.card}>
-        <ListRow
-          title={t('title')}
-          subtitle={scope.length === 0 ? t('every') : undefined}
-          onPress={() => setChoosing(true)}
-        />
+        <ScopeOpener isWhole={scope.length === 0} setChoosing={setChoosing} />
         {chips.length > 0 && (
           <WrapRow style={styles.chips}>
             {chips.slice(0, MOST_CHIPS).map(({ subject, label }) => (
@@ -62,6 +58,25 @@ export function ScopeCard(props: ScopeProps): ReactElement {
     </>
   );
 }
+
+interface ScopeOpenerProps {
+  isWhole: boolean;
+  setChoosing: (isChoosing: boolean) => void;
+}
+
+const ScopeOpener = memo(function ScopeOpener({
+  isWhole,
+  setChoosing,
+}: ScopeOpenerProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
+  return (
+    <ListRow
+      title={t('title')}
+      subtitle={isWhole ? t('every') : undefined}
+      onPress={() => setChoosing(true)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.gap },

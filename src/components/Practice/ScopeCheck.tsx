@@ -34,13 +34,7 @@ interface TopicCheckProps extends CheckProps {
   topic: Topic;
 }
 
-export const SubjectCheck = memo(function SubjectCheck({
-  subject,
-  questions,
-  draft,
-  isOpen,
-  onToggleOpen,
-}: SubjectCheckProps): ReactElement {
+function SubjectBox({ subject, questions, draft }: CheckProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
   const chosen = useStore(draft, ({ scope }) => {
     const topics = chosenTopics(scope, subject);
@@ -49,19 +43,31 @@ export const SubjectCheck = memo(function SubjectCheck({
   const count = chosen === 'all' ? 0 : chosen;
   const total = subject.topics.length;
   return (
+    <CheckRow
+      label={subject.name}
+      detail={count > 0 ? t('someTopics', { count, total }) : undefined}
+      figure={questions}
+      checked={count > 0 ? 'mixed' : chosen === 'all'}
+      onPress={() =>
+        draft.setState(({ scope }) => ({
+          scope: toggleSubject(scope, subject),
+        }))
+      }
+      style={styles.fill}
+    />
+  );
+}
+
+export const SubjectCheck = memo(function SubjectCheck({
+  isOpen,
+  onToggleOpen,
+  ...check
+}: SubjectCheckProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
+  const { subject } = check;
+  return (
     <View style={styles.subject}>
-      <CheckRow
-        label={subject.name}
-        detail={count > 0 ? t('someTopics', { count, total }) : undefined}
-        figure={questions}
-        checked={count > 0 ? 'mixed' : chosen === 'all'}
-        onPress={() =>
-          draft.setState(({ scope }) => ({
-            scope: toggleSubject(scope, subject),
-          }))
-        }
-        style={styles.fill}
-      />
+      <SubjectBox {...check} />
       <View style={styles.chevron}>
         {isOpen !== undefined && (
           <IconButton

@@ -30,6 +30,7 @@ export function ScopeSheet({
   onClose,
   ...sheet
 }: ScopeProps & SheetControls): ReactElement {
+  const { t } = useTranslation();
   // In a store, a tick redraws its row and the count, but not the sheet.
   const [draft] = useState(() => createStore(() => ({ scope })));
   useEffect(() => {
@@ -48,37 +49,34 @@ export function ScopeSheet({
       scroll={false}
       onClose={close}
       onClosed={() => draft.setState({ scope })}
-      footer={<ScopeFooter {...choosing} onDone={close} />}
+      footer={
+        <>
+          <DraftCount {...choosing} />
+          <ButtonRow>
+            <ClearButton draft={draft} />
+            <Button label={t('practice.scope.done')} onPress={close} />
+          </ButtonRow>
+        </>
+      }
     >
       <ScopeList {...choosing} subjects={subjects} />
     </Sheet>
   );
 }
 
-interface ScopeFooterProps extends ScopeChoosing {
-  onDone: () => void;
+function DraftCount({ draft, byTopic, source }: ScopeChoosing): ReactElement {
+  const { scope } = useStore(draft);
+  return <AvailableCount count={countBySource(byTopic, scope)[source]} />;
 }
 
-function ScopeFooter({
-  draft,
-  byTopic,
-  source,
-  onDone,
-}: ScopeFooterProps): ReactElement {
-  const { t } = useTranslation('translation', { keyPrefix: 'practice.scope' });
-  const { scope } = useStore(draft);
+function ClearButton({ draft }: Pick<ScopeChoosing, 'draft'>): ReactElement {
+  const { t } = useTranslation();
   return (
-    <>
-      <AvailableCount count={countBySource(byTopic, scope)[source]} />
-      <ButtonRow>
-        <Button
-          variant="outline"
-          label={t('clear')}
-          disabled={scope.length === 0}
-          onPress={() => draft.setState({ scope: [] })}
-        />
-        <Button label={t('done')} onPress={onDone} />
-      </ButtonRow>
-    </>
+    <Button
+      variant="outline"
+      label={t('practice.scope.clear')}
+      disabled={useStore(draft, ({ scope }) => scope.length === 0)}
+      onPress={() => draft.setState({ scope: [] })}
+    />
   );
 }
