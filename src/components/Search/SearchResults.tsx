@@ -48,7 +48,10 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const list = useRef<FlashListRef<string>>(null);
   const words = leading.terms.join(' ');
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [words]);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToTop({ animated: false });
+  }, [words]);
 
   const head = (
     <TermsContext value={leading.terms}>

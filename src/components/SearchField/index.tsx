@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { paletteStyles, radius, space } from '../../theme';
@@ -25,6 +25,8 @@ export function SearchField({
   const { t } = useTranslation();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  // The first letter's matches come before its button.
+  const canClear = useDeferredValue(inputProps.value !== '');
   return (
     <View style={[styles.box, focused && styles.focused]}>
       <Icon icon={Search} tone={focused ? 'text' : 'quiet'} />
@@ -40,7 +42,7 @@ export function SearchField({
         style={styles.input}
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {canClear && (
         <IconButton
           icon={X}
           size={18}
