@@ -101,11 +101,15 @@ async function loadEntries(
     .where('revision', '>', previous?.revision ?? 0)
     .execute();
   const entries = new Map(previous?.questions);
+  // One copy of each subject's and topic's id serves all its questions.
+  const names = new Map(
+    changed.flatMap(row => [row.subject_id, row.topic_id]).map(id => [id, id]),
+  );
   for (const row of changed) {
     entries.set(row.id, {
       id: row.id,
-      subjectId: row.subject_id,
-      topicId: row.topic_id,
+      subjectId: names.get(row.subject_id) ?? row.subject_id,
+      topicId: names.get(row.topic_id) ?? row.topic_id,
       correctIndex: row.correct_index,
       free: row.free,
       published: row.published,

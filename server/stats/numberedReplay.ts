@@ -1,7 +1,10 @@
 import memoizeOne from 'memoize-one';
-import type { History } from '../../core/analysis/history';
 import { statAfter } from '../../core/analysis/questionStats';
-import type { Outcome, QuestionStat } from '../../core/records/attempt';
+import type {
+  FinishedAttempt,
+  Outcome,
+  QuestionStat,
+} from '../../core/records/attempt';
 import { outcomeOf } from '../../core/scoring';
 
 export type Questions = ReadonlyMap<string, { correctIndex: number }>;
@@ -20,13 +23,16 @@ interface Run {
   next: Record<Outcome, number>;
 }
 
+/** What a stat takes from the last attempt that held its question. */
+export type Sitting = Pick<QuestionStat, 'uid' | 'lastAt'>;
+
 export interface NumberedReplay {
   ids: string[];
   /** Run 0 is that of a question never sat. */
   runs: Run[];
   runOf: Uint32Array;
-  /** Places in the history. */
-  lastAttemptOf: Uint32Array;
+  sittings: Sitting[];
+  lastSittingOf: Uint32Array;
 }
 
 const numberingOf = memoizeOne((questions: Questions): Numbering => {
@@ -45,15 +51,16 @@ function newRun(stat?: QuestionStat): Run {
 
 /** What `replayQuestionStats` works out, without an object for each of many thousand questions. */
 export function replayByNumber(
-  history: History,
+  history: Iterable<FinishedAttempt>,
   questions: Questions,
 ): NumberedReplay {
   const { ids, keys, numberOf } = numberingOf(questions);
   const neverSat = newRun();
   const runs = [neverSat];
   const runOf = new Uint32Array(ids.length);
-  const lastAttemptOf = new Uint32Array(ids.length);
-  history.forEach((attempt, place) => {
+  const sittings: Sitting[] = [];
+  const lastSittingOf = new Uint32Array(ids.length);
+  for (const attempt of history) {
     attempt.questionIds.forEach((id, position) => {
       const question = numberOf.get(id);
       if (question === undefined) return;
@@ -64,8 +71,9 @@ export function replayByNumber(
       const { stat, next } = runs[runOf[question] ?? 0] ?? neverSat;
       runOf[question] = next[outcome] ||=
         runs.push(newRun(statAfter(stat, id, outcome, attempt))) - 1;
-      lastAttemptOf[question] = place;
+      lastSittingOf[question] = sittings.length;
     });
-  });
-  return { ids, runs, runOf, lastAttemptOf };
+    sittings.push({ uid: attempt.uid, lastAt: attempt.submittedAt });
+  }
+  return { ids, runs, runOf, sittings, lastSittingOf };
 }

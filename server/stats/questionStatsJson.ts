@@ -1,15 +1,10 @@
-import type { History } from '../../core/analysis/history';
 import type { FinishedAttempt, QuestionStat } from '../../core/records/attempt';
-import { replayByNumber, type Questions } from './numberedReplay';
+import { replayByNumber, type Questions, type Sitting } from './numberedReplay';
 
 const NOTHING = Buffer.alloc(0);
 
-function beforeId({ uid, submittedAt }: FinishedAttempt): Buffer {
-  const fields: Partial<QuestionStat> = {
-    uid,
-    lastAt: submittedAt,
-    questionId: '',
-  };
+function beforeId(sitting: Sitting): Buffer {
+  const fields: Partial<QuestionStat> = { ...sitting, questionId: '' };
   return Buffer.from(`,${JSON.stringify(fields).slice(0, -'"}'.length)}`);
 }
 
@@ -23,14 +18,14 @@ function afterId(stat: Partial<QuestionStat> = {}): Buffer {
  * few hundred different pieces, so each piece is serialised once and copied.
  */
 export function questionStatsJson(
-  history: History,
+  history: Iterable<FinishedAttempt>,
   questions: Questions,
 ): Buffer {
-  const { ids, runs, runOf, lastAttemptOf } = replayByNumber(
+  const { ids, runs, runOf, sittings, lastSittingOf } = replayByNumber(
     history,
     questions,
   );
-  const befores = history.map(beforeId);
+  const befores = sittings.map(beforeId);
   const afters = new Array<Buffer>(runs.length);
 
   function forEachStat(
@@ -40,7 +35,7 @@ export function questionStatsJson(
       const run = runOf[question];
       if (!run) return;
       visit(
-        befores[lastAttemptOf[question] ?? 0] ?? NOTHING,
+        befores[lastSittingOf[question] ?? 0] ?? NOTHING,
         id,
         (afters[run] ??= afterId(runs[run]?.stat)),
       );
