@@ -18,22 +18,33 @@ export function termsOf(query: string): Terms {
   return [...new Set(foldText(query).match(/\S+/g))];
 }
 
+/** ASCII takes half the memory. Other signs are spelt in capitals, which folded text lacks. */
+function inAscii(folded: string): string {
+  return folded.replace(/[\u0080-\uffff]/g, sign => {
+    const digits = sign.charCodeAt(0).toString();
+    return `X${digits.replace(/\d/g, digit => 'ABCDEFGHIJ'.charAt(Number(digit)))}Z`;
+  });
+}
+
 export function foldQuestion(question: QuestionText): FoldedText {
+  const asked = termsOf([question.stem, ...question.options].join(' '));
+  // A term holds no space, so each word is needed only once.
+  const all = [...new Set([...asked, ...termsOf(question.commentary)])];
   return {
-    asked: foldText([question.stem, ...question.options].join('\n')),
-    commentary: foldText(question.commentary),
+    asked: inAscii(asked.join(' ')),
+    commentary: inAscii(all.slice(asked.length).join(' ')),
   };
 }
 
 /** A match in the commentary of a sealed question would give its key away. */
 export function matchesTerms(
-  { asked, commentary }: FoldedText,
   terms: Terms,
-  sealed: boolean,
-): boolean {
-  return terms.every(
-    term => asked.includes(term) || (!sealed && commentary.includes(term)),
-  );
+): (text: FoldedText, sealed: boolean) => boolean {
+  const spelt = terms.map(inAscii);
+  return ({ asked, commentary }, sealed) =>
+    spelt.every(
+      term => asked.includes(term) || (!sealed && commentary.includes(term)),
+    );
 }
 
 /** Whether `terms` can only match what `earlier` matched, as after one more letter. */

@@ -3,7 +3,7 @@ import { foldedTextSchema } from '../../core/search/matching';
 import type { Shelf } from '../services/shelf';
 import type { QuestionIndexStore } from './questionIndex';
 
-/** About 200 questions: parsed within a frame, and well under Android's 2 MB. */
+/** Parsed within a frame, and well under Android's 2 MB. */
 const CHARACTERS_PER_PAGE = 200_000;
 const QUESTIONS_PER_PAGE = 300;
 
@@ -13,7 +13,7 @@ type Edition = z.infer<typeof editionSchema>;
 const pageSchema = z.array(editionSchema.extend(foldedTextSchema.shape));
 export type FoldedQuestion = z.infer<typeof pageSchema>[number];
 
-/** Tells what a page holds, for a thirtieth of the reading. */
+/** Tells what a page holds, for a twentieth of the reading. */
 const labelSchema = z.object({
   full: z.boolean(),
   editions: z.array(editionSchema),

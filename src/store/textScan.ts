@@ -27,6 +27,7 @@ export function scanTexts(
   { ids, terms, sealed }: TextQuery,
   { onFound, onFailure }: ScanListener,
 ): Cancel {
+  const matches = matchesTerms(terms);
   const found: string[] = [];
   let next = 0;
   let lastAskedFor: string | undefined;
@@ -39,7 +40,7 @@ export function scanTexts(
     for (let id = ids[next]; id && clock.now() < deadline; id = ids[++next]) {
       const text = peek(id);
       if (text) {
-        if (!matchesTerms(text, terms, sealed.has(id))) continue;
+        if (!matches(text, sealed.has(id))) continue;
         if (found.push(id) === LEADING_MATCHES) deadline = -Infinity;
       } else if (id !== lastAskedFor && isOnDevice(id)) {
         lastAskedFor = id;

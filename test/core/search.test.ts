@@ -30,7 +30,7 @@ const question = {
   commentary: "Il beta-bloccante riduce lo stress sull'intima.",
 };
 const finds = (query: string, sealed = false) =>
-  matchesTerms(foldQuestion(question), termsOf(query), sealed);
+  matchesTerms(termsOf(query))(foldQuestion(question), sealed);
 const marked = (runs: TextRun[] = []) =>
   runs.filter(run => run.matched).map(run => run.text);
 const awkwardText = fc.string({
@@ -62,14 +62,39 @@ describe('free text', () => {
     expect(snippetOf(question, ['bloccante'], true)).toBeNull();
   });
 
+  test('the stored form matches just what the text does', () => {
+    const unit = fc.constantFrom(...'aAxXzZè8 \u00a0°ۀ≥β😀😁');
+    const text = fc.string({ unit });
+    const query = fc.string({ unit, maxLength: 2 });
+    fc.assert(
+      fc.property(
+        text,
+        text,
+        query,
+        fc.boolean(),
+        (stem, commentary, typed, sealed) => {
+          const terms = termsOf(typed);
+          const readable = foldText(sealed ? stem : `${stem} ${commentary}`);
+          expect(
+            matchesTerms(terms)(
+              foldQuestion({ stem, options: [], commentary }),
+              sealed,
+            ),
+          ).toBe(terms.every(term => readable.includes(term)));
+        },
+      ),
+      { numRuns: 1000 },
+    );
+  });
+
   test('a narrower query finds nothing that the wider one missed', () => {
     fc.assert(
       fc.property(awkwardText, fc.nat(9), awkwardText, (stem, cut, other) => {
         const text = foldQuestion({ stem, options: [], commentary: '' });
         const terms = termsOf(stem.slice(cut).replace(/\p{Cs}/gu, ''));
-        expect(matchesTerms(text, terms, false)).toBe(true);
+        expect(matchesTerms(terms)(text, false)).toBe(true);
         const earlier = termsOf(other.slice(0, 2));
-        return !narrows(terms, earlier) || matchesTerms(text, earlier, false);
+        return !narrows(terms, earlier) || matchesTerms(earlier)(text, false);
       }),
     );
   });

@@ -48,10 +48,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const list = useRef<FlashListRef<string>>(null);
   const words = leading.terms.join(' ');
-  useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset())
-      list.current.scrollToTop({ animated: false });
-  }, [words]);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [words]);
 
   const head = (
     <TermsContext value={leading.terms}>
