@@ -1,11 +1,7 @@
 import type { JWT } from '@fastify/jwt';
-import { LruMap } from 'toad-cache';
-import { MAX_PHONES_REMEMBERED } from '../capacity';
 import { signedOut } from './caller';
 
 const LIFETIME_SEC = 15 * 60;
-/** Ours are under 200. A padded one must not be remembered. */
-const MAX_HEADER_LENGTH = 256;
 
 interface Claims {
   sid: string;
@@ -23,33 +19,19 @@ export function signAccessToken(
   return jwt.sign(claims);
 }
 
-function claimsOf(jwt: JWT, authorization: string): Claims {
+/** The session that an Authorization header names. Whether it still exists is for the database to say. */
+export function sessionIdOf(
+  jwt: JWT,
+  authorization: string | undefined,
+  now: number,
+): string {
+  const token = /^Bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '';
+  let claims: Claims;
   try {
-    return jwt.verify<Claims>(/^Bearer (.+)$/i.exec(authorization)?.[1] ?? '');
+    claims = jwt.verify<Claims>(token);
   } catch {
     throw signedOut();
   }
-}
-
-/** Checks a token's signature once, and its expiry every time. */
-export class TokenReader {
-  private readonly jwt: JWT;
-  private readonly verified: LruMap<Claims> = new LruMap(MAX_PHONES_REMEMBERED);
-
-  constructor(jwt: JWT) {
-    this.jwt = jwt;
-  }
-
-  /** The session that an Authorization header names. Whether it still exists is for the database to say. */
-  sessionIdOf(authorization: string, now: number): string {
-    if (authorization.length > MAX_HEADER_LENGTH) throw signedOut();
-    const claims =
-      this.verified.get(authorization) ?? claimsOf(this.jwt, authorization);
-    if (now >= claims.exp * 1000) {
-      this.verified.delete(authorization);
-      throw signedOut();
-    }
-    this.verified.set(authorization, claims);
-    return claims.sid;
-  }
+  if (now >= claims.exp * 1000) throw signedOut();
+  return claims.sid;
 }

@@ -1,5 +1,5 @@
 import jwt from '@fastify/jwt';
-import { TokenReader } from '../accounts/accessTokens';
+import { sessionIdOf } from '../accounts/accessTokens';
 import { readCaller, type Caller } from '../accounts/caller';
 import type { Routes } from '../context';
 import { accountRoutes } from './account';
@@ -33,11 +33,10 @@ const routesWithCaller: Routes = async (app, context) => {
 };
 
 const routesWithToken: Routes = async (app, context) => {
-  const tokens = new TokenReader(app.jwt);
   app.decorateRequest('sessionId', '');
   app.addHook('onRequest', async request => {
-    const { authorization = '' } = request.headers;
-    request.sessionId = tokens.sessionIdOf(authorization, context.now());
+    const { authorization } = request.headers;
+    request.sessionId = sessionIdOf(app.jwt, authorization, context.now());
   });
   await app
     .register(sittingRoutes, context)
@@ -47,7 +46,7 @@ const routesWithToken: Routes = async (app, context) => {
 export const routes: Routes = async (app, context) => {
   await app.register(jwt, {
     secret: context.settings.tokenSecret,
-    // TokenReader checks the expiry, against the clock that was handed in.
+    // sessionIdOf checks the expiry, against the clock that was handed in.
     verify: { algorithms: ['HS256'], ignoreExpiration: true },
   });
   await app

@@ -14,10 +14,11 @@ import { changesOf, latestStamp } from '../../core/sitting/answerLog';
 import { blankAttempt } from '../../core/sitting/answerSheet';
 import { isSameSitting, mergeAttempt } from '../../core/sitting/merge';
 import { durationMsOf } from '../../core/sitting/timing';
-import { MAX_PHONES_REMEMBERED } from '../capacity';
 import type { Papers } from '../db/attemptRows';
 import { copyOf, type Copy } from './swapAttempt';
 
+/** A national cohort, with some to spare. */
+const MAX_PHONES_REMEMBERED = 25_000;
 const CLEARED = OPTION_LETTERS.length;
 
 interface LastSave extends Pick<

@@ -1,2 +1,0 @@
-/** A national cohort, with some to spare. */
-export const MAX_PHONES_REMEMBERED = 25_000;
