@@ -12,8 +12,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from '../components/FloatingTabBar';
+import { useAnalysisAhead } from '../hooks/useAnalysisAhead';
 import { useFoldingAhead } from '../hooks/useFoldingAhead';
-import { useTabsAhead } from '../hooks/useTabsAhead';
+import { useWasShown } from '../hooks/useWasShown';
 import { SimulationsScreen } from '../screens/home/SimulationsScreen';
 import { PracticeBuilderScreen } from '../screens/practice/PracticeBuilderScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -44,7 +45,8 @@ const ICONS: Record<keyof TabRoutes, TabIcon> = {
 
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'common.tabs' });
-  const lazy = !useTabsAhead();
+  // The history's tabs are drawn before they are opened, but never under an exam.
+  const lazy = !useWasShown(useAnalysisAhead());
   useFoldingAhead();
   return (
     <Tabs.Navigator

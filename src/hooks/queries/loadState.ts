@@ -16,9 +16,11 @@ export function useLoadState(
 ): LoadState {
   const { presence } = useRuntime();
   const [retrying, setRetrying] = useState(false);
+  // A query that nothing is read from redraws its component at every fetch.
+  const { refetch } = query;
   const refresh = (): Promise<unknown> =>
     // Offline a query only pauses, and would keep a spinner turning.
-    Promise.race([query.refetch(), presence.whenUnreachable()]);
+    Promise.race([refetch(), presence.whenUnreachable()]);
   if (onDevice) return { status: 'ready', refresh };
 
   // The tries that the app makes by itself leave an error where it is.

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../useAccount';
 import { usePull } from './usePull';
-import { useAnalysisAhead } from './useQuestionStats';
 import { useSimulations } from './useSimulations';
 import { useSubjects } from './useSubjects';
 
@@ -32,5 +31,4 @@ export function useBackgroundSync(): void {
   usePull('goals');
   useSubjects();
   useSimulations();
-  useAnalysisAhead();
 }
