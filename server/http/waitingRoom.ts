@@ -1,6 +1,7 @@
 import { unavailable } from './errors';
 
-export const MAX_WAITING = 1_000;
+/** A lecture hall that unlocks at once fits. */
+export const MAX_WAITING = 2_000;
 /** Half of what a phone waits, so that it hears when to come back. */
 export const MAX_WAIT_MS = 5_000;
 /** So that work goes on however many connections keep coming. */

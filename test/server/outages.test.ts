@@ -9,6 +9,7 @@ import { startTestServer } from '../support/testServer';
 import {
   answeredRight,
   httpClient,
+  IMAGE,
   newSitting,
   serverWithPaper,
   someoneWaits,
@@ -85,17 +86,24 @@ test('while PostgreSQL is stopped, the server says to come back', async () => {
   expectUnavailable(reply);
 });
 
-test('past capacity a request is turned away at once, and those before it are served', async () => {
+test('past capacity a request is turned away at once, while images and those before it are served', async () => {
+  // No wait runs out, however slow the machine.
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  const getImage = () => user.call(`GET /images/${IMAGE}`);
+  await getImage();
   const { pool } = server.db;
   const busy = await times(pool.options.max, () => pool.connect());
   const queries = times(pool.options.max, () => pool.query('select'));
   const queue = times(MAX_WAITING, () => server.app.inject('/health'));
   const reply = await user.call('PUT /attempts', submitted());
+  const image = await getImage();
   const stillQueued = pool.waitingCount;
   for (const connection of busy) connection.release();
-  await queries;
+  await Promise.all([queries, queue]);
+  clock.mockRestore();
 
   expectUnavailable(reply);
+  expect(image.body).toBe('pixels');
   expect(stillQueued).toBe(pool.options.max);
   expect(new Set((await queue).map(each => each.statusCode))).toEqual(
     new Set([200]),
