@@ -1,7 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import Strikethrough from 'lucide-react-native/icons/strikethrough';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +14,11 @@ import {
   TOUCH_TARGET,
   type Tone,
 } from '../../theme';
-import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
 import { OptionLetter } from './OptionLetter';
+import { OptionText } from './OptionText';
+import { StrikeButton } from './StrikeButton';
 
 /** `correct` and `wrong` are the answer given; `key` is the right one, not given. */
 export type OptionState =
@@ -69,33 +67,28 @@ export const OptionRow = memo(function OptionRow({
   const styles = useStyles();
   const letter = OPTION_LETTERS[option];
   const verdict = VERDICTS[state];
-  const note = final && verdict && t(`question.${verdict.note}`);
+  const note = final && verdict ? t(`question.${verdict.note}`) : undefined;
   const chosen = state === 'chosen';
   const struck = state === 'struck';
   const strike = final || chosen ? undefined : onStrike;
-  const textTone: Tone = struck ? 'quiet' : 'text';
 
   const content = (
     <>
-      <OptionLetter option={option} chosen={chosen} tone={textTone} />
-      <View style={styles.texts}>
-        {/* Never bold: a new line break would move the rows under the thumb. */}
-        <AppText
-          variant="reading"
-          tone={textTone}
-          style={struck && styles.struckText}
-        >
-          {text}
-        </AppText>
-        {!!note && (
-          <AppText variant="caption" tone={verdict.tone}>
-            {note}
-          </AppText>
-        )}
-      </View>
-      {verdict && (
-        <View style={styles.margin}>
-          <Icon icon={verdict.icon} tone={verdict.tone} />
+      <OptionLetter
+        option={option}
+        chosen={chosen}
+        tone={struck ? 'quiet' : 'text'}
+      />
+      <OptionText
+        text={text}
+        struck={struck}
+        note={note}
+        noteTone={note ? verdict?.tone : undefined}
+      />
+      {/* The tick is there before the tap, which then has only to show it. */}
+      {(verdict || !final) && (
+        <View style={[styles.margin, !verdict && styles.unseen]}>
+          <Icon icon={verdict?.icon ?? Check} tone={verdict?.tone ?? 'text'} />
         </View>
       )}
     </>
@@ -122,44 +115,11 @@ export const OptionRow = memo(function OptionRow({
         {content}
       </Tappable>
       {onStrike && (
-        <StrikeButton
-          option={option}
-          struck={struck}
-          hidden={!strike}
-          onStrike={onStrike}
-        />
+        <View style={[styles.margin, !strike && styles.hidden]}>
+          <StrikeButton option={option} struck={struck} onStrike={onStrike} />
+        </View>
       )}
     </View>
-  );
-});
-
-interface StrikeButtonProps {
-  option: number;
-  struck: boolean;
-  /** Cheaper than building it again for the next question. */
-  hidden: boolean;
-  onStrike: (option: number) => void;
-}
-
-const StrikeButton = memo(function StrikeButton({
-  option,
-  struck,
-  hidden,
-  onStrike,
-}: StrikeButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <IconButton
-      role="checkbox"
-      aria-checked={struck}
-      label={t('question.strike', { letter: OPTION_LETTERS[option] })}
-      icon={struck ? Undo2 : Strikethrough}
-      size={16}
-      tone="quiet"
-      onPress={() => onStrike(option)}
-      style={[styles.margin, hidden && styles.hidden]}
-    />
   );
 });
 
@@ -186,9 +146,8 @@ const useStyles = paletteStyles(palette => {
     correct: right,
     key: right,
     wrong: { borderColor: palette.wrong, backgroundColor: palette.wrongSoft },
-    texts: { flex: 1 },
+    unseen: { opacity: 0 },
     hidden: { display: 'none' },
-    struckText: { textDecorationLine: 'line-through' },
     margin: {
       position: 'absolute',
       top: 0,
