@@ -18,15 +18,17 @@ body {
   height: 100%;
 }
 
-/* A covered screen keeps its size, as on a phone, or its list would lose its place. */
-#root [aria-hidden='true'][style*='display: none'] {
+/* As on a phone, a hidden screen, tab or layer keeps its size, and is neither painted nor reached by the keyboard. */
+#root [aria-hidden='true'][style*='display: none'],
+#root [style*='z-index: -1'] > [aria-hidden='true'],
+#root [aria-hidden='true'][data-testid='layer'] {
   display: flex !important;
   content-visibility: hidden;
-}
 
-/* On a phone, a hidden layer is out of reach of the keyboard too. */
-[data-testid='layer'][aria-hidden='true'] {
-  content-visibility: hidden;
+  /* Or "none" would be handed down to each element, and taken back at the next tap. */
+  > * {
+    pointer-events: auto;
+  }
 }
 
 .day-picker {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { useRuntime } from '../hooks/useRuntime';
 import { ShowingContext, type Showing } from '../hooks/useStoreOnShow';
@@ -33,14 +32,5 @@ export function TabScene({ place, children }: TabSceneProps): ReactElement {
     );
   }, [navigation, clock, showing, place]);
 
-  return (
-    <ShowingContext value={showing}>
-      <View style={styles.scene}>{children}</View>
-    </ShowingContext>
-  );
+  return <ShowingContext value={showing}>{children}</ShowingContext>;
 }
-
-const styles = StyleSheet.create({
-  // Or a browser hands a hidden tab's "none" down to each of its elements.
-  scene: { flex: 1, pointerEvents: 'auto' },
-});
