@@ -34,13 +34,7 @@ export async function openSession(
   return { id, refreshToken };
 }
 
-const ORPHANED = 'orphaned:';
-
-/**
- * Ends the sign-ins of an account that is being deleted, so that its phones can
- * be told. Only the hashes of their random tokens stay, among the other keys
- * that name nobody and are swept when they lapse.
- */
+/** Ends the sign-ins of an account that is being deleted. Their tokens' hashes stay, so that its phones can be told. */
 export async function orphanSessions(
   trx: Transaction<Tables>,
   uid: string,
@@ -49,8 +43,8 @@ export async function orphanSessions(
   await lockUser(trx, uid);
   await sql`
     with ended as (delete from sessions where uid = ${uid} returning token_hash, previous_token_hash)
-    insert into try_counts (key, tries, resets_at)
-    select ${ORPHANED} || hash, 1, ${new Date(now + IDLE_LIFETIME_MS)}
+    insert into orphaned_tokens (token_hash, expires_at)
+    select hash, ${new Date(now + IDLE_LIFETIME_MS)}
     from ended, unnest(array[token_hash, previous_token_hash]) hash where hash is not null
   `.execute(trx);
 }
@@ -58,9 +52,9 @@ export async function orphanSessions(
 /** A token that is merely unknown proves no deletion: the database may be a restored one. */
 async function refusalOfToken(db: Queries, hash: string): Promise<Refusal> {
   const orphan = await db
-    .selectFrom('try_counts')
-    .select('key')
-    .where('key', '=', ORPHANED + hash)
+    .selectFrom('orphaned_tokens')
+    .select('token_hash')
+    .where('token_hash', '=', hash)
     .executeTakeFirst();
   return orphan ? accountDeleted() : signedOut();
 }

@@ -9,7 +9,8 @@ const HOUR_MS = 3_600_000;
 export async function sweepLapsed(db: Queries, now: number): Promise<void> {
   const time = new Date(now);
   await db.deleteFrom('try_counts').where('resets_at', '<=', time).execute();
-  await db.deleteFrom('sessions').where('expires_at', '<=', time).execute();
+  for (const table of ['sessions', 'orphaned_tokens'] as const)
+    await db.deleteFrom(table).where('expires_at', '<=', time).execute();
 }
 
 export function sweepHourly(app: FastifyInstance, { db, now }: Context): void {

@@ -3,6 +3,7 @@ import type { Database } from './database';
 import { content } from './migrations/001-content';
 import { accounts } from './migrations/002-accounts';
 import { work } from './migrations/003-work';
+import { orphanedTokens } from './migrations/004-orphanedTokens';
 
 function migrationOf(statements: string): Migration {
   return {
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-content': migrationOf(content),
   '002-accounts': migrationOf(accounts),
   '003-work': migrationOf(work),
+  '004-orphanedTokens': migrationOf(orphanedTokens),
 };
 
 /** Runs in one transaction under a lock, so processes may start together. */

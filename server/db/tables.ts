@@ -75,6 +75,8 @@ export interface Tables {
     sent_at: Date;
     wrong_tries: number;
   };
+  /** The refresh tokens of deleted accounts. */
+  orphaned_tokens: { token_hash: string; expires_at: Date };
   /** `key` is a keyed hash of an address, registered or not. */
   try_counts: { key: string; tries: number; resets_at: Date };
 

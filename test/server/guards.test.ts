@@ -121,3 +121,14 @@ test('the sweep removes lapsed counts and keeps live sessions', async () => {
   expect((await dump(server.db)).join('\n')).not.toContain('try_counts');
   expect((await user.call('GET /profile')).status).toBe(200);
 });
+
+test('a deleted account’s tokens are swept once they would have lapsed', async () => {
+  const { call, refreshToken } = await newUser(server.url);
+  await call('DELETE /me', { password: PASSWORD });
+  const refusalAfterDays = async (days: number) => {
+    await sweepLapsed(server.db, server.clock.now() + days * 24 * 60 * MINUTE);
+    return (await call('POST /auth/refresh', { refreshToken })).body.code;
+  };
+  expect(await refusalAfterDays(729)).toBe('account_deleted');
+  expect(await refusalAfterDays(730)).toBe('signed_out');
+});
