@@ -6,17 +6,14 @@ import {
   useSyncExternalStore,
   type Context,
 } from 'react';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
+import { createShowing, type Showing } from '../store/showing';
 
-/** `resting` is hidden too, but with no tap under way, which is the time to catch up. */
-export type Showing = 'shown' | 'hidden' | 'resting';
-
-/** For a part of a screen that stays drawn while it is hidden. */
-export const ShowingContext: Context<StoreApi<Showing>> = createContext(
-  createStore<Showing>(() => 'shown'),
+export const ShowingContext: Context<Showing> = createContext(
+  createShowing(true),
 );
 
-/** Like `useStore`, but a hidden screen catches up only when it is shown again. */
+/** Like `useStore`, but what is hidden catches up only when it is shown again, or told to. */
 export function useStoreOnShow<State, Slice>(
   store: StoreApi<State>,
   select: (state: State) => Slice,
@@ -26,10 +23,12 @@ export function useStoreOnShow<State, Slice>(
   const subscribe = useCallback(
     (redraw: () => void) => {
       const isShown = (): boolean =>
-        showing.getState() === 'shown' && navigation.isFocused();
+        showing.store.getState().shown && navigation.isFocused();
       const stops = [
         store.subscribe(() => isShown() && redraw()),
-        showing.subscribe(now => now !== 'hidden' && redraw()),
+        showing.store.subscribe(
+          (now, before) => now.catchUps > before.catchUps && redraw(),
+        ),
         navigation.addListener('focus', redraw),
       ];
       return () => stops.forEach(stop => stop());

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { createStore } from 'zustand/vanilla';
 import { useRuntime } from '../hooks/useRuntime';
-import { ShowingContext, type Showing } from '../hooks/useStoreOnShow';
+import { ShowingContext } from '../hooks/useStoreOnShow';
+import { createShowing } from '../store/showing';
 
 /** Lets the screen that covered the tabs slide away. */
 const SETTLE_MS = 400;
@@ -18,14 +18,12 @@ interface TabSceneProps {
 export function TabScene({ place, children }: TabSceneProps): ReactElement {
   const navigation = useNavigation();
   const { clock } = useRuntime().services;
-  const [showing] = useState(() => createStore<Showing>(() => 'shown'));
+  const [showing] = useState(() => createShowing(true));
 
   useEffect(() => {
     const tabs = navigation.getParent();
     function catchUp(): void {
-      if (!tabs?.isFocused()) return;
-      showing.setState('resting');
-      showing.setState('shown');
+      if (tabs?.isFocused()) showing.catchUp();
     }
     return tabs?.addListener('focus', () =>
       clock.schedule(catchUp, SETTLE_MS + place * BETWEEN_TABS_MS),

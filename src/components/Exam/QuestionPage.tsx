@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSitting, type SittingTerms } from '../../hooks/useSitting';
 import { useSittingQuestions } from '../../hooks/useSittingQuestions';
+import type { Showing } from '../../store/showing';
 import { ErrorState } from '../ErrorState';
 import { IconButton } from '../IconButton';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../Skeleton';
@@ -17,13 +18,13 @@ import { SittingTimer } from './SittingTimer';
 
 interface QuestionPageProps {
   attempt: SittingTerms;
-  onSummary: () => void;
+  summary: Showing;
   onLeave: () => void;
 }
 
 export const QuestionPage = memo(function QuestionPage({
   attempt,
-  onSummary,
+  summary,
   onLeave,
 }: QuestionPageProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
@@ -33,6 +34,7 @@ export const QuestionPage = memo(function QuestionPage({
     ({ position }) => position === questionIds.length - 1,
   );
   const { questionOf, status, refresh } = useSittingQuestions(questionIds);
+  const toSummary = { onPressIn: summary.catchUp, onPress: summary.show };
 
   const missing =
     status === 'loading' ? (
@@ -76,7 +78,7 @@ export const QuestionPage = memo(function QuestionPage({
               // The footer then has the same button, and a screen reader needs only one.
               aria-hidden={isLast}
               tabIndex={isLast ? -1 : 0}
-              onPress={onSummary}
+              {...toSummary}
             />
           }
         >
@@ -87,7 +89,7 @@ export const QuestionPage = memo(function QuestionPage({
         <QuestionPager
           attempt={attempt}
           isLast={isLast}
-          onSummary={onSummary}
+          toSummary={toSummary}
         />
       }
     >

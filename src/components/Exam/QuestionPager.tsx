@@ -11,6 +11,7 @@ import { space } from '../../theme';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
+import type { TappableProps } from '../Tappable';
 import { SubmitButton } from './SubmitButton';
 
 /** From this text size two worded buttons would stack, and crowd out the question. */
@@ -19,14 +20,14 @@ const CROWDED_FONT_SCALE = 1.25;
 interface QuestionPagerProps {
   attempt: SittingTerms;
   isLast: boolean;
-  onSummary: () => void;
+  toSummary: Pick<TappableProps, 'onPressIn' | 'onPress'>;
 }
 
 /** Previous and Next. On the last question, Next gives way to the end of the sitting. */
 export function QuestionPager({
   attempt,
   isLast,
-  onSummary,
+  toSummary,
 }: QuestionPagerProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const { sittings, attempts } = useAccount();
@@ -54,7 +55,7 @@ export function QuestionPager({
       label={t('summary.title')}
       variant="accent"
       icon={LayoutGrid}
-      onPress={onSummary}
+      {...toSummary}
     />
   ) : (
     <SubmitButton attempt={attempt} variant="accent" icon={Check} />

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { LeaveGuard } from '../../components/Exam/LeaveGuard';
 import { QuestionPage } from '../../components/Exam/QuestionPage';
@@ -21,9 +21,7 @@ export function SittingScreen({
   const { attemptId } = route.params;
   const attempt = useSitting(attemptId, sittingTerms);
   const summary = useSummaryShowing();
-  const onSummary = useStore(summary, showing => showing === 'shown');
-  const openSummary = useCallback(() => summary.setState('shown'), [summary]);
-  const closeSummary = useCallback(() => summary.setState('hidden'), [summary]);
+  const onSummary = useStore(summary.store, ({ shown }) => shown);
   const isQuestionDrawn = useDeferredValue(true, false);
   useAttention({ attemptId, onQuestion: !onSummary });
   useStayAwake();
@@ -34,7 +32,7 @@ export function SittingScreen({
       <Layer shown={!onSummary}>
         <QuestionPage
           attempt={attempt}
-          onSummary={openSummary}
+          summary={summary}
           onLeave={navigation.goBack}
         />
       </Layer>
@@ -42,14 +40,14 @@ export function SittingScreen({
       <Layer shown={onSummary}>
         <ShowingContext value={summary}>
           {(onSummary || isQuestionDrawn) && (
-            <SummaryPage attempt={attempt} onClose={closeSummary} />
+            <SummaryPage attempt={attempt} onClose={summary.hide} />
           )}
         </ShowingContext>
       </Layer>
       <SpokenPlace attempt={attempt} onSummary={onSummary} />
       <LeaveGuard
         attempt={attempt}
-        onBack={onSummary ? closeSummary : undefined}
+        onBack={onSummary ? summary.hide : undefined}
       />
     </>
   );
