@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PageBannerContext } from '../components/Page/PageBannerContext';
 import { SyncStatus } from '../components/SyncStatus';
-import { useBackgroundSync } from '../hooks/queries/useBackgroundSync';
+import {
+  useBackgroundSync,
+  useOpenExamCheck,
+} from '../hooks/queries/useBackgroundSync';
 import { AccountContext } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
 import { SignedInStack } from './SignedInStack';
@@ -17,6 +20,12 @@ function BackgroundSync(): null {
   return null;
 }
 
+/** Apart from the rest, as a submit redraws it. */
+function OpenExamCheck(): null {
+  useOpenExamCheck();
+  return null;
+}
+
 export function Navigation(): ReactElement {
   const account = useStore(
     useRuntime().session.store,
@@ -27,6 +36,7 @@ export function Navigation(): ReactElement {
     <AccountContext value={account}>
       <QueryClientProvider client={account.queries.client}>
         <BackgroundSync />
+        <OpenExamCheck />
         <PageBannerContext value={banner}>
           <SignedInStack />
         </PageBannerContext>

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
@@ -7,6 +7,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import type { SittingTerms } from '../../hooks/useSitting';
 import type { SignedInNavigation } from '../../navigation/routes';
 import { closeModals } from '../../store/modals';
+import type { Showing } from '../../store/showing';
 import { space } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -16,12 +17,15 @@ import { UnseenNote } from './UnseenNote';
 
 interface LeaveGuardProps {
   attempt: SittingTerms;
-  /** Takes Back in place of the question, while there is something to close. */
-  onBack?: () => void;
+  /** While it is open, Back only closes it. */
+  summary: Showing;
 }
 
 /** Asks before a sitting is left, whether by its button, Android's Back or the iOS swipe. */
-export function LeaveGuard({ attempt, onBack }: LeaveGuardProps): ReactElement {
+export const LeaveGuard = memo(function LeaveGuard({
+  attempt,
+  summary,
+}: LeaveGuardProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'sitting' });
   const navigation = useNavigation<SignedInNavigation>();
   const { sittings } = useAccount();
@@ -33,7 +37,7 @@ export function LeaveGuard({ attempt, onBack }: LeaveGuardProps): ReactElement {
     // A reset comes from the end of an attempt, and not from the user.
     if (isLeaving.current || action.type === 'RESET')
       navigation.dispatch(action);
-    else if (onBack) onBack();
+    else if (summary.store.getState().shown) summary.hide();
     else setAsking(true);
   });
 
@@ -79,7 +83,7 @@ export function LeaveGuard({ attempt, onBack }: LeaveGuardProps): ReactElement {
       </View>
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   choices: { gap: space.sm, marginTop: space.gap },

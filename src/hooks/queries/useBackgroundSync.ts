@@ -10,10 +10,7 @@ const OPEN_EXAM_CHECK_MS = 10 * 60_000;
 
 /** Keeps everything that offline use needs on the device, whichever screen is open. */
 export function useBackgroundSync(): void {
-  const { sync, profile, attempts, queries } = useAccount();
-  const examRunning = useStore(attempts.store, state =>
-    state.running.some(attempt => attempt.kind === 'simulation'),
-  );
+  const { sync, profile, queries } = useAccount();
 
   useEffect(() => void sync.start(), [sync]);
   useEffect(
@@ -25,10 +22,17 @@ export function useBackgroundSync(): void {
   );
 
   usePull('profile');
-  usePull('attempts', examRunning ? OPEN_EXAM_CHECK_MS : undefined);
+  usePull('attempts');
   usePull('index');
   usePull('favorites');
   usePull('goals');
   useSubjects();
   useSimulations();
+}
+
+export function useOpenExamCheck(): void {
+  const examRunning = useStore(useAccount().attempts.store, state =>
+    state.running.some(attempt => attempt.kind === 'simulation'),
+  );
+  usePull('attempts', examRunning ? OPEN_EXAM_CHECK_MS : undefined);
 }

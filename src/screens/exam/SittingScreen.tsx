@@ -23,7 +23,7 @@ export function SittingScreen({
   const summary = useSummaryShowing();
   const onSummary = useStore(summary.store, ({ shown }) => shown);
   const isQuestionDrawn = useDeferredValue(true, false);
-  useAttention({ attemptId, onQuestion: !onSummary });
+  useAttention({ attemptId, onQuestion: !useDeferredValue(onSummary) });
   useStayAwake();
 
   if (!attempt) return null;
@@ -45,10 +45,7 @@ export function SittingScreen({
         </ShowingContext>
       </Layer>
       <SpokenPlace attempt={attempt} onSummary={onSummary} />
-      <LeaveGuard
-        attempt={attempt}
-        onBack={onSummary ? summary.hide : undefined}
-      />
+      <LeaveGuard attempt={attempt} summary={summary} />
     </>
   );
 }
