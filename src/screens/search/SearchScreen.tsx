@@ -8,6 +8,7 @@ import {
   searchFilterSchema,
   type SearchFilter,
 } from '../../../core/search/filter';
+import { Deferred } from '../../components/Deferred';
 import { Page } from '../../components/Page';
 import { Findings } from '../../components/Search/Findings';
 import { SavedFiltersButton } from '../../components/Search/SavedFiltersButton';
@@ -47,10 +48,12 @@ export function SearchScreen({
         </TopBar>
       }
     >
-      <Findings
-        form={form}
-        onSitFirst={() => navigation.popTo('Tabs', { screen: 'Simulations' })}
-      />
+      <Deferred>
+        <Findings
+          form={form}
+          onSitFirst={() => navigation.popTo('Tabs', { screen: 'Simulations' })}
+        />
+      </Deferred>
     </Page>
   );
 }
