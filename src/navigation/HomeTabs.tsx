@@ -29,18 +29,18 @@ const drawTabBar = (props: BottomTabBarProps): ReactElement => (
   <FloatingTabBar {...props} />
 );
 
-type TabIcon = BottomTabNavigationOptions['tabBarIcon'];
+type GlyphDrawer = BottomTabNavigationOptions['tabBarIcon'];
 
-function tabIcon(Glyph: LucideIcon): TabIcon {
+function drawerOf(Glyph: LucideIcon): GlyphDrawer {
   return ({ color, size }) => <Glyph color={color} size={size} />;
 }
 
-const ICONS: Record<keyof TabRoutes, TabIcon> = {
-  Simulations: tabIcon(ClipboardList),
-  Practice: tabIcon(Dumbbell),
-  Progress: tabIcon(ChartLine),
-  Review: tabIcon(BookOpenCheck),
-  Profile: tabIcon(UserRound),
+const ICONS: Record<keyof TabRoutes, GlyphDrawer> = {
+  Simulations: drawerOf(ClipboardList),
+  Practice: drawerOf(Dumbbell),
+  Progress: drawerOf(ChartLine),
+  Review: drawerOf(BookOpenCheck),
+  Profile: drawerOf(UserRound),
 };
 
 export function HomeTabs(): ReactElement {
