@@ -20,15 +20,13 @@ body {
 
 /* As on a phone, a hidden screen, tab or layer keeps its size, and is neither painted nor reached by the keyboard. */
 #root [aria-hidden='true'][style*='display: none'],
-#root [style*='z-index: -1'] > [aria-hidden='true'],
+#root [style*='z-index: -1']:has(> [aria-hidden='true']),
 #root [aria-hidden='true'][data-testid='layer'] {
   display: flex !important;
   content-visibility: hidden;
-
-  /* Or "none" would be handed down to each element, and taken back at the next tap. */
-  > * {
-    pointer-events: auto;
-  }
+  /* Clipped in place of "none", which would restyle each element inside. */
+  pointer-events: auto !important;
+  clip-path: inset(50%);
 }
 
 .day-picker {
