@@ -65,6 +65,23 @@ onBothBackends(backend => {
     },
   );
 
+  test('an id in capitals names the same attempt or goal, also once deleted', async () => {
+    const capitals = {
+      ...work,
+      attempt: { ...work.attempt, id: work.attempt.id.toUpperCase() },
+      goal: { ...work.goal, id: work.goal.id.toUpperCase() },
+    };
+    await send(phone, work);
+    const records = await recordsOf(phone);
+    expect(await send(phone, capitals)).toEqual(ALL_TAKEN);
+    expect(await recordsOf(phone)).toEqual(records);
+    expect(await phone.api.patchGoal(capitals.goal.id, {})).toEqual(work.goal);
+
+    await phone.api.deleteAttempt(capitals.attempt.id);
+    await phone.api.deleteGoal(capitals.goal.id);
+    expect(await send(phone, work)).toEqual(['deleted', 'deleted', 'done']);
+  });
+
   test('nothing that another user writes or deletes under the same ids touches mine', async () => {
     await send(phone, work);
     const mine = await recordsOf(phone);

@@ -16,6 +16,7 @@ import {
 } from '../../core/records/attempt';
 import type { Removal } from '../../core/records/fields';
 import { checked } from './checked';
+import { firstSpelling } from './firstSpelling';
 import { admissionIn, attemptsOf } from './standing';
 import type { Account, UserContext } from './state';
 
@@ -25,6 +26,10 @@ function runningSimulations(account: Account): RunningSimulation[] {
       ({ attempt }) => attempt.kind === 'simulation' && !isFinished(attempt),
     )
     .map(({ attempt, receivedAt }) => ({ ...attempt, receivedAt }));
+}
+
+function knownId({ attempts, attemptRemovals }: Account, id: string): string {
+  return firstSpelling(id, [...attempts.keys(), ...attemptRemovals.keys()]);
 }
 
 export function storeRevised(
@@ -40,6 +45,7 @@ export function storeRevised(
 export function put(context: UserContext, sent: AttemptUpload): Attempt {
   const { state, account, now } = context;
   const upload = checked(attemptUploadSchema, sent);
+  upload.id = knownId(account, upload.id);
   if (account.attemptRemovals.has(upload.id)) throw recordDeleted();
 
   const stored = account.attempts.get(upload.id);
@@ -66,8 +72,9 @@ export function changes(
 }
 
 /** Marks an unknown id too: its upload may still be on the way. */
-export function remove({ account }: UserContext, id: string): void {
-  if (account.attemptRemovals.has(checked(attemptSchema.shape.id, id))) return;
+export function remove({ account }: UserContext, sentId: string): void {
+  const id = knownId(account, checked(attemptSchema.shape.id, sentId));
+  if (account.attemptRemovals.has(id)) return;
   account.attempts.delete(id);
   account.attemptRemovals.set(id, {
     id,

@@ -9,9 +9,14 @@ import {
 } from '../../core/records/goal';
 import { Refusal } from '../../core/refusal';
 import { checked } from './checked';
-import type { UserContext } from './state';
+import { firstSpelling } from './firstSpelling';
+import type { Account, UserContext } from './state';
 
 const patchSchema = goalDetailsSchema.partial();
+
+function knownId({ goals, deletedGoalIds }: Account, id: string): string {
+  return firstSpelling(id, [...goals.keys(), ...deletedGoalIds]);
+}
 
 export function list({ account }: UserContext): Goal[] {
   return [...account.goals.values()].sort(
@@ -21,6 +26,7 @@ export function list({ account }: UserContext): Goal[] {
 
 export function put({ account }: UserContext, sent: GoalUpload): Goal {
   const upload = checked(goalUploadSchema, sent);
+  upload.id = knownId(account, upload.id);
   if (account.deletedGoalIds.includes(upload.id)) throw recordDeleted();
   refuseIfErased(account, upload.dataEpoch, upload.createdAt);
   const goal: Goal = {
@@ -35,17 +41,19 @@ export function put({ account }: UserContext, sent: GoalUpload): Goal {
 
 export function patch(
   { account }: UserContext,
-  id: string,
+  sentId: string,
   sent: Partial<GoalDetails>,
 ): Goal {
   const details = checked(patchSchema, sent);
+  const id = knownId(account, checked(goalSchema.shape.id, sentId));
   if (account.deletedGoalIds.includes(id)) throw recordDeleted();
-  const goal = account.goals.get(checked(goalSchema.shape.id, id));
+  const goal = account.goals.get(id);
   if (!goal) throw new Refusal('not_found', 'There is no such goal');
   return Object.assign(goal, details);
 }
 
-export function remove({ account }: UserContext, id: string): void {
-  account.goals.delete(checked(goalSchema.shape.id, id));
+export function remove({ account }: UserContext, sentId: string): void {
+  const id = knownId(account, checked(goalSchema.shape.id, sentId));
+  account.goals.delete(id);
   account.deletedGoalIds.push(id);
 }
