@@ -25,6 +25,7 @@ import { AppText } from '../AppText';
 import { Dismissible } from '../Dismissible';
 import { FootFade } from '../FootFade';
 import { IconButton } from '../IconButton';
+import { TapShield } from '../TapShield';
 
 const SLIDE_MS = 220;
 /** The library takes 0 for "no timing given". */
@@ -137,6 +138,7 @@ function SlidingSheet({
           )}
         </View>
       </KeyboardAvoidingView>
+      <TapShield upAtFirst held={!visible} />
     </Modal>
   );
 }

@@ -4,8 +4,8 @@ import { LeaveGuard } from '../../components/Exam/LeaveGuard';
 import { QuestionPage } from '../../components/Exam/QuestionPage';
 import { SpokenPlace } from '../../components/Exam/SpokenPlace';
 import { SummaryPage } from '../../components/Exam/SummaryPage';
-import { TapShield } from '../../components/Exam/TapShield';
 import { Layer } from '../../components/Layer';
+import { TapShield } from '../../components/TapShield';
 import { useAttention } from '../../hooks/useAttention';
 import { sittingTerms, useSitting } from '../../hooks/useSitting';
 import { useStayAwake } from '../../hooks/useStayAwake';
@@ -36,7 +36,7 @@ export function SittingScreen({
           onLeave={navigation.goBack}
         />
       </Layer>
-      <TapShield covered={onSummary} />
+      <TapShield held={onSummary} />
       <Layer shown={onSummary}>
         <ShowingContext value={summary}>
           {(onSummary || isQuestionDrawn) && (
