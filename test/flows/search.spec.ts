@@ -143,3 +143,39 @@ test('mid-exam, neither Search, Favorites nor Review gives a key away', async ({
   await expect(shown('non compaiono qui fino alla consegna')).toBeVisible();
   await expect(shown('Niente da ripassare')).toHaveCount(0);
 });
+
+test('no question shows twice while a word is being typed', async ({
+  school,
+  api,
+  phone,
+}) => {
+  const stems = [...'12345678'].map(
+    (n, i) => `${i < 3 ? 'Beta' : 'Zeta'} ${n}`,
+  );
+  await publishOwnPaper(
+    school,
+    stems.map(stem => ({ stem, options: [...'VWXYK'], commentary: '' })),
+  );
+  await sitOwnPaper(
+    api,
+    stems.map(() => 0),
+  );
+  const page = await phone.open();
+  await openSearch(page);
+  await expect(rows(page).nth(3)).toContainText(/[BZ]eta \d/);
+
+  const repeats = await page.evaluateHandle(() => {
+    const found: string[] = [];
+    new MutationObserver(() => {
+      const shown = [...document.querySelectorAll('[role=button]')]
+        .filter(row => !row.closest('[aria-hidden=true]'))
+        .flatMap(row => row.textContent.match(/[BZ]eta \d/) ?? []);
+      found.push(...shown.filter((stem, i) => shown.indexOf(stem) < i));
+    }).observe(document.body, { subtree: true, childList: true });
+    return found;
+  });
+  await page.getByRole('searchbox').pressSequentially('zeta');
+  await expect(page.getByText('5 domande', { exact: true })).toBeVisible();
+  await expect(rows(page).nth(3)).toContainText('Zeta');
+  expect(await repeats.jsonValue()).toEqual([]);
+});

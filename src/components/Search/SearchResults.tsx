@@ -20,6 +20,7 @@ import { LEADING_MATCHES } from '../../store/textScan';
 import { PageList } from '../PageList';
 import { TermsContext } from '../QuestionRow/TermsContext';
 import { FoundRow } from './FoundRow';
+import { OutdatedContext, UnlessOutdated } from './UnlessOutdated';
 
 /** The list lays out every row that it is given, so it gets them as it scrolls. */
 const ROWS_PER_PAGE = 50;
@@ -60,7 +61,14 @@ export function SearchResults({
   );
   return (
     <HeadContext value={head}>
-      <ResultList {...listed} ref={list} stats={stats} whenEmpty={whenEmpty} />
+      <OutdatedContext value={listed.terms.join(' ') !== words}>
+        <ResultList
+          {...listed}
+          ref={list}
+          stats={stats}
+          whenEmpty={whenEmpty}
+        />
+      </OutdatedContext>
     </HeadContext>
   );
 }
@@ -91,7 +99,9 @@ const ResultList = memo(function ResultList({
   );
   const drawRow = useCallback(
     ({ item }: { item: string }) => (
-      <FoundRow questionId={item} stat={stats.get(item)} />
+      <UnlessOutdated>
+        <FoundRow questionId={item} stat={stats.get(item)} />
+      </UnlessOutdated>
     ),
     [stats],
   );
