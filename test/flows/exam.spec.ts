@@ -58,8 +58,8 @@ test('a simulation, from its password to a submit tapped twice', async ({
   });
 
   await test.step('Summary tells each state, and jumps', async () => {
-    await option(page, 0).click();
-    await page.getByRole('checkbox', { name: 'Segna da rivedere' }).click();
+    await option(page, 0).tap();
+    await page.getByRole('checkbox', { name: 'Segna da rivedere' }).tap();
     expect(await violationsOn(page)).toEqual([]);
     await answerInTurn(page, [null, 1, 2]);
     await button(page, 'Cancella risposta').click();
@@ -97,7 +97,7 @@ test('a simulation, from its password to a submit tapped twice', async ({
   await phone.moveClock(180 * MINUTE);
   await expect(page.getByText(/Mancano (30|29) minuti/)).toBeVisible();
   await button(page, 'Riepilogo').click();
-  await button(page, 'Consegna').click();
+  await button(page, 'Consegna').dblclick();
   await expect(page.getByRole('dialog')).toContainText(
     /138 in bianco.*1 da rivedere/,
   );
@@ -204,7 +204,8 @@ test.describe('on a 320-point screen', () => {
       }),
     );
 
-    expect(await page.getByText('Na <5').innerText()).toBe(questions[0].stem);
+    const shownStem = page.getByText('Na <5').filter({ visible: true });
+    expect(await shownStem.innerText()).toBe(questions[0].stem);
     await option(page, 4).click();
     await expect(option(page, 4)).toBeChecked();
     const { x, width } = (await option(page, 4).boundingBox())!;
@@ -218,5 +219,9 @@ test.describe('on a 320-point screen', () => {
     }
     await button(page, 'Successiva').click();
     await expect(questionHeading(page, 2)).toBeInViewport();
+    await option(page, 4).click();
+    await button(page, 'Cancella risposta').click();
+    await button(page, 'Precedente').click();
+    await expect(questionHeading(page, 1)).toBeInViewport();
   });
 });

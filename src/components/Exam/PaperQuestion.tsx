@@ -6,7 +6,6 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import type { ScrollView } from 'react-native';
 import type { Answer } from '../../../core/records/attempt';
 import type { Question } from '../../../core/records/content';
 import { isKeyShown } from '../../../core/sitting/answerSheet';
@@ -16,7 +15,7 @@ import { hapticTick } from '../../utils/hapticTick';
 import { QuestionView } from '../QuestionView';
 import { ClearButton } from './ClearButton';
 import { QuestionHeading } from './QuestionHeading';
-import { SittingScroll } from './SittingPage';
+import { SittingScroll } from './SittingScroll';
 
 interface Acts {
   onAnswer(answer: Answer): void;
@@ -39,31 +38,34 @@ export const PaperQuestion = memo(function PaperQuestion({
   question,
   fallback,
 }: PaperQuestionProps): ReactElement {
-  const { sittings } = useAccount();
+  const { attempts, sittings } = useAccount();
   const { id } = attempt;
-  const scroll = useRef<ScrollView>(null);
   const drawnAt = useRef(position);
   useLayoutEffect(() => {
     drawnAt.current = position;
-    scroll.current?.scrollTo({ y: 0, animated: false });
   }, [position]);
 
   // They outlast a change of question, which then leaves the buttons alone.
-  const acts = useMemo<Acts>(
-    () => ({
-      onAnswer(answer) {
-        sittings.answer(id, drawnAt.current, answer);
-        void hapticTick();
-      },
-      onStrike: option => sittings.toggleStrike(id, drawnAt.current, option),
-      onMark: () => sittings.toggleMark(id, drawnAt.current),
-    }),
-    [sittings, id],
-  );
+  const acts = useMemo<Acts>(() => {
+    // Android's hardware keyboard can still reach a hidden question.
+    function ifOpen(act: (position: number) => void): void {
+      if (attempts.find(id)?.position === drawnAt.current) act(drawnAt.current);
+    }
+    return {
+      onAnswer: answer =>
+        ifOpen(here => {
+          sittings.answer(id, here, answer);
+          void hapticTick();
+        }),
+      onStrike: option =>
+        ifOpen(here => sittings.toggleStrike(id, here, option)),
+      onMark: () => ifOpen(here => sittings.toggleMark(id, here)),
+    };
+  }, [attempts, sittings, id]);
 
   const line = { attempt, position };
   return (
-    <SittingScroll ref={scroll}>
+    <SittingScroll position={position}>
       <QuestionHeading {...line} onMark={acts.onMark} />
       {question ? (
         <Answerable {...line} question={question} acts={acts} />

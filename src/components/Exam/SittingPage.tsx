@@ -1,17 +1,8 @@
-import {
-  useContext,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { ScrollView, View } from 'react-native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { paletteStyles, space } from '../../theme';
 import { Page } from '../Page';
-import {
-  CoveredHeightContext,
-  useContentPadding,
-} from '../Page/contentPadding';
+import { CoveredHeightContext } from '../Page/contentPadding';
 import { PageBannerContext } from '../Page/PageBannerContext';
 
 interface SittingPageProps {
@@ -49,30 +40,7 @@ export function SittingPage({
   );
 }
 
-interface SittingScrollProps {
-  ref?: Ref<ScrollView>;
-  children: ReactNode;
-}
-
-/** The content of a SittingPage, which scrolls clear of its banner. */
-export function SittingScroll({
-  ref,
-  children,
-}: SittingScrollProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      contentContainerStyle={[styles.content, useContentPadding()]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = paletteStyles(palette => ({
-  content: { flexGrow: 1, gap: space.xs },
   banner: {
     position: 'absolute',
     left: 0,

@@ -14,7 +14,8 @@ import { WrapRow } from '../WrapRow';
 import { PaceHint } from './PaceHint';
 import { SheetGrid } from './SheetGrid';
 import { SheetLegend } from './SheetLegend';
-import { SittingPage, SittingScroll } from './SittingPage';
+import { SittingPage } from './SittingPage';
+import { SittingScroll } from './SittingScroll';
 import { SittingTimer } from './SittingTimer';
 import { SubmitButton } from './SubmitButton';
 

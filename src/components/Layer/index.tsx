@@ -1,7 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  type Context,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 const HIDDEN: ViewStyle = { opacity: 0, pointerEvents: 'none' };
+
+export const LayerShownContext: Context<boolean> = createContext(true);
 
 interface LayerProps {
   shown: boolean;
@@ -18,7 +25,7 @@ export function Layer({ shown, children }: LayerProps): ReactElement {
       aria-hidden={!shown}
       style={[StyleSheet.absoluteFill, !shown && HIDDEN]}
     >
-      {children}
+      <LayerShownContext value={shown}>{children}</LayerShownContext>
     </View>
   );
 }
