@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QuestionStat } from '../../../core/records/attempt';
 import type { Question } from '../../../core/records/content';
-import { useSealedQuestionIds } from '../../hooks/queries/useAttempts';
+import { useIsSealed } from '../../hooks/queries/useAttempts';
 import type { SignedInNavigation } from '../../navigation/routes';
 import { space } from '../../theme';
 import { dateText } from '../../utils/dateText';
@@ -38,7 +38,7 @@ export const QuestionRow = memo(function QuestionRow({
 }: QuestionRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<SignedInNavigation>();
-  const sealed = useSealedQuestionIds().has(questionId);
+  const sealed = useIsSealed(questionId);
   return (
     <View>
       <Card

@@ -15,10 +15,7 @@ import { StarButton } from '../../components/StarButton';
 import { TopBar } from '../../components/TopBar';
 import { TopicLine } from '../../components/TopicLine';
 import { allLoaded } from '../../hooks/queries/loadState';
-import {
-  useHistory,
-  useSealedQuestionIds,
-} from '../../hooks/queries/useAttempts';
+import { useHistory, useIsSealed } from '../../hooks/queries/useAttempts';
 import { useQuestions } from '../../hooks/queries/useQuestions';
 import { useQuestionStats } from '../../hooks/queries/useQuestionStats';
 import type { SignedInScreenProps } from '../../navigation/routes';
@@ -35,7 +32,7 @@ export function QuestionDetailScreen({
   );
   const { stats, ...statsState } = useQuestionStats();
   const { history } = useHistory();
-  const sealed = useSealedQuestionIds().has(questionId);
+  const sealed = useIsSealed(questionId);
   const answers = useMemo(
     () => questionHistory(history, questionId),
     [history, questionId],
